@@ -1,0 +1,25 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { build, preview } from 'vite';
+
+/** Builds the browser preview into `outputDirectory` and serves it on a free port. */
+export async function startPreview(outputDirectory: string) {
+  // A development build keeps React's warnings, which fail a test.
+  process.env.NODE_ENV = 'development';
+  const config = {
+    configFile: path.resolve(__dirname, '../../../dev/preview/vite.config.mts'),
+    mode: 'development',
+    logLevel: 'error',
+    build: { outDir: outputDirectory },
+    preview: { host: '127.0.0.1', port: 0 },
+  } as const;
+  await build(config);
+  const server = await preview(config);
+  return {
+    url: server.resolvedUrls?.local[0],
+    stop: async () => {
+      await server.close();
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}

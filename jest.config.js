@@ -1,0 +1,25 @@
+const preset = require('@react-native/jest-preset');
+
+/** Prefixes of the packages that resolve to ES modules or untranspiled source under Jest. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpJest.ts'],
+  // The first render of a suite includes transforming React Native when the cache is empty.
+  testTimeout: 30_000,
+};
