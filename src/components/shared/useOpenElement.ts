@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { selectElementDraft } from '../../state/editor/editorSelectors';
+import { elementDraftChanged } from '../../state/editor/editorSlice';
+import { useAppStore } from '../../state/hooks';
+import { selectJob } from '../../state/jobs/jobSelectors';
+import { createDraftFromElement } from '../../utils/job/forms/elementDraft';
+import type { RootNavigation } from '../navigation/routes';
+
+/** Returns a function that opens an element's editor, resuming its draft if it has one. */
+export function useOpenElement(jobId: string): (elementId: string) => void {
+  const store = useAppStore();
+  const navigation = useNavigation<RootNavigation>();
+
+  return useCallback(
+    (elementId) => {
+      const state = store.getState();
+      if (!selectElementDraft(state, elementId)) {
+        const element = selectJob(state, jobId)?.elements.find(({ id }) => id === elementId);
+        if (!element) return;
+        store.dispatch(elementDraftChanged(createDraftFromElement(element, jobId)));
+      }
+      navigation.navigate('ElementEditor', { elementId, isShortcut: false });
+    },
+    [jobId, navigation, store],
+  );
+}

@@ -1,0 +1,70 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import {
+  draftJobReplaced,
+  elementCommitted,
+  elementDeleted,
+  elementRenamed,
+  elementRestored,
+} from '../jobs/jobsSlice';
+import { FORMAT_VERSION } from '../persistence/storageFormat';
+import type { EditorState } from './editorState';
+
+const initialState: EditorState = {
+  formatVersion: FORMAT_VERSION,
+  elementDrafts: [],
+  invalidTextByJobId: {},
+};
+
+function upsertDraft(state: EditorState, draft: ElementDraft): void {
+  const index = state.elementDrafts.findIndex(({ id }) => id === draft.id);
+  if (index === -1) state.elementDrafts.push(draft);
+  else state.elementDrafts[index] = draft;
+}
+
+function removeDraft(state: EditorState, elementId: string): void {
+  const index = state.elementDrafts.findIndex(({ id }) => id === elementId);
+  if (index !== -1) state.elementDrafts.splice(index, 1);
+}
+
+export const editorSlice = createSlice({
+  name: 'editor',
+  initialState,
+  reducers: {
+    elementDraftChanged(state, { payload }: PayloadAction<ElementDraft>) {
+      upsertDraft(state, payload);
+    },
+    elementDraftDiscarded(state, { payload: elementId }: PayloadAction<string>) {
+      removeDraft(state, elementId);
+    },
+    jobTextRejected(
+      state,
+      { payload }: PayloadAction<{ jobId: string; fieldName: string; text: string }>,
+    ) {
+      const { jobId, fieldName, text } = payload;
+      state.invalidTextByJobId[jobId] = { ...state.invalidTextByJobId[jobId], [fieldName]: text };
+    },
+    jobTextAccepted(state, { payload }: PayloadAction<{ jobId: string; fieldName: string }>) {
+      delete state.invalidTextByJobId[payload.jobId]?.[payload.fieldName];
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(draftJobReplaced, (state, { payload: { next } }) => {
+        state.elementDrafts = next.elementDrafts;
+        state.invalidTextByJobId = { [next.job.id]: next.invalidText };
+      })
+      .addCase(elementCommitted, (state, { payload }) => removeDraft(state, payload.element.id))
+      .addCase(elementDeleted, (state, { payload }) => removeDraft(state, payload.element.id))
+      .addCase(elementRestored, (state, { payload }) => {
+        if (payload.draft) upsertDraft(state, payload.draft);
+      })
+      .addCase(elementRenamed, (state, { payload }) => {
+        const draft = state.elementDrafts.find(({ id }) => id === payload.elementId);
+        if (draft) draft.name = payload.name;
+      });
+  },
+});
+
+export const { elementDraftChanged, elementDraftDiscarded, jobTextRejected, jobTextAccepted } =
+  editorSlice.actions;

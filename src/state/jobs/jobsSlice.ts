@@ -1,0 +1,86 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Job, JobElement } from '../../utils/api/generated/types.gen';
+import { FORMAT_VERSION } from '../persistence/storageFormat';
+import type { DeletedElement, JobSnapshot } from '../undo/undoEntry';
+import type { JobsState } from './jobsState';
+
+type JobAction<Fields> = PayloadAction<{ jobId: string } & Fields>;
+
+const initialState: JobsState = { formatVersion: FORMAT_VERSION, draft: null, isDraftEdited: false };
+
+function editJob(state: JobsState, jobId: string, applyEdit: (job: Job) => void): void {
+  if (state.draft?.id !== jobId) return;
+  applyEdit(state.draft);
+  state.isDraftEdited = true;
+}
+
+function findElementIndex(job: Job, elementId: string): number {
+  return job.elements.findIndex((element) => element.id === elementId);
+}
+
+export const jobsSlice = createSlice({
+  name: 'jobs',
+  initialState,
+  reducers: {
+    /** `previous` is the draft that `next` replaces, or null when it had no content. */
+    draftJobReplaced(
+      state,
+      { payload }: PayloadAction<{ next: JobSnapshot; previous: JobSnapshot | null }>,
+    ) {
+      state.draft = payload.next.job;
+      state.isDraftEdited = payload.next.isEdited;
+    },
+    jobChanged(state, { payload }: JobAction<{ changes: Partial<Job> }>) {
+      editJob(state, payload.jobId, (job) => Object.assign(job, payload.changes));
+    },
+    elementCommitted(state, { payload }: JobAction<{ element: JobElement }>) {
+      editJob(state, payload.jobId, (job) => {
+        const index = findElementIndex(job, payload.element.id);
+        if (index === -1) job.elements.push(payload.element);
+        else job.elements[index] = payload.element;
+      });
+    },
+    elementRenamed(state, { payload }: JobAction<{ elementId: string; name: string }>) {
+      editJob(state, payload.jobId, (job) => {
+        const element = job.elements[findElementIndex(job, payload.elementId)];
+        if (element) element.name = payload.name;
+      });
+    },
+    elementDuplicated(state, { payload }: JobAction<{ sourceId: string; copy: JobElement }>) {
+      editJob(state, payload.jobId, (job) => {
+        job.elements.splice(findElementIndex(job, payload.sourceId) + 1, 0, payload.copy);
+      });
+    },
+    elementMoved(state, { payload }: JobAction<{ elementId: string; offset: -1 | 1 }>) {
+      editJob(state, payload.jobId, (job) => {
+        const index = findElementIndex(job, payload.elementId);
+        const element = job.elements[index];
+        const neighbor = job.elements[index + payload.offset];
+        if (!element || !neighbor) return;
+        job.elements[index] = neighbor;
+        job.elements[index + payload.offset] = element;
+      });
+    },
+    elementDeleted(state, { payload }: PayloadAction<DeletedElement>) {
+      editJob(state, payload.jobId, (job) => {
+        job.elements = job.elements.filter((element) => element.id !== payload.element.id);
+      });
+    },
+    elementRestored(state, { payload }: PayloadAction<DeletedElement>) {
+      editJob(state, payload.jobId, (job) => {
+        job.elements.splice(payload.index, 0, payload.element);
+      });
+    },
+  },
+});
+
+export const {
+  draftJobReplaced,
+  jobChanged,
+  elementCommitted,
+  elementRenamed,
+  elementDuplicated,
+  elementMoved,
+  elementDeleted,
+  elementRestored,
+} = jobsSlice.actions;

@@ -1,0 +1,27 @@
+import type { Job, JobElement } from '../../utils/api/generated/types.gen';
+import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import type { InvalidJobText } from '../editor/editorState';
+
+/** A job with everything that was typed for it but not committed. */
+export interface JobSnapshot {
+  job: Job;
+  isEdited: boolean;
+  elementDrafts: ElementDraft[];
+  invalidText: InvalidJobText;
+}
+
+export interface DeletedElement {
+  jobId: string;
+  element: JobElement;
+  index: number;
+  draft: ElementDraft | null;
+}
+
+export type UndoEntry =
+  | { type: 'jobReplaced'; snapshot: JobSnapshot }
+  | { type: 'elementDeleted'; deleted: DeletedElement }
+  | { type: 'draftDiscarded'; draft: ElementDraft };
+
+export interface UndoState {
+  entry: UndoEntry | null;
+}

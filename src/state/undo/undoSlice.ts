@@ -1,0 +1,44 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { elementDraftChanged } from '../editor/editorSlice';
+import {
+  draftJobReplaced,
+  elementCommitted,
+  elementDeleted,
+  elementDuplicated,
+} from '../jobs/jobsSlice';
+import type { UndoEntry, UndoState } from './undoEntry';
+
+const initialState: UndoState = { entry: null };
+
+export const undoSlice = createSlice({
+  name: 'undo',
+  initialState,
+  reducers: {
+    undoOffered(state, { payload }: PayloadAction<UndoEntry>) {
+      state.entry = payload;
+    },
+    undoDismissed(state) {
+      state.entry = null;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(draftJobReplaced, (state, { payload: { previous } }) => {
+        if (previous) state.entry = { type: 'jobReplaced', snapshot: previous };
+        else if (state.entry?.type !== 'jobReplaced') state.entry = null;
+      })
+      .addCase(elementDeleted, (state, { payload }) => {
+        state.entry = { type: 'elementDeleted', deleted: payload };
+      })
+      // After these actions, restoring an element could exceed a job limit or overwrite newer text.
+      .addMatcher(isAnyOf(elementCommitted, elementDuplicated, elementDraftChanged), (state) => {
+        if (state.entry?.type !== 'jobReplaced') state.entry = null;
+      });
+  },
+  selectors: {
+    selectUndoEntry: (state) => state.entry,
+  },
+});
+
+export const { undoOffered, undoDismissed } = undoSlice.actions;
+export const { selectUndoEntry } = undoSlice.selectors;

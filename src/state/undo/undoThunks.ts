@@ -1,0 +1,33 @@
+import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import { elementDraftChanged, elementDraftDiscarded } from '../editor/editorSlice';
+import { elementRestored } from '../jobs/jobsSlice';
+import { replaceDraftJob } from '../jobs/jobThunks';
+import type { AppThunk } from '../rootState';
+import { selectUndoEntry, undoDismissed, undoOffered } from './undoSlice';
+
+export function discardDraftWithUndo(draft: ElementDraft): AppThunk {
+  return (dispatch) => {
+    dispatch(elementDraftDiscarded(draft.id));
+    dispatch(undoOffered({ type: 'draftDiscarded', draft }));
+  };
+}
+
+export function undoLastRemoval(): AppThunk {
+  return (dispatch, getState) => {
+    const entry = selectUndoEntry(getState());
+    if (!entry) return;
+    dispatch(undoDismissed());
+    switch (entry.type) {
+      case 'jobReplaced':
+        // This is itself a replacement, so content in the newer job gets its own undo entry.
+        dispatch(replaceDraftJob(entry.snapshot));
+        break;
+      case 'elementDeleted':
+        dispatch(elementRestored(entry.deleted));
+        break;
+      case 'draftDiscarded':
+        dispatch(elementDraftChanged(entry.draft));
+        break;
+    }
+  };
+}
