@@ -1,1 +1,15 @@
-export const keypad = {} as const;
+export const keypad = {
+  ft: 'ft',
+  in: 'in',
+  m: 'm',
+  cm: 'cm',
+  mm: 'mm',
+  clear: 'Clear',
+  next: 'Next',
+  ok: 'OK',
+  point: 'Decimal point',
+  plus: 'Plus',
+  sign: 'Change sign',
+  delete: 'Delete',
+  hide: 'Hide keypad',
+} as const;
