@@ -1,1 +1,11 @@
-export const common = {} as const;
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+  undo: 'Undo',
+  none: 'None',
+  truckCount_one: '{{count}} truck',
+  truckCount_other: '{{count}} trucks',
+} as const;

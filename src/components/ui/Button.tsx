@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+import { CORNER_RADIUS, type ColorName } from './theme';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
+
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { content: ColorName; fill?: ColorName; border?: ColorName }
+> = {
+  primary: { content: 'onAccent', fill: 'accent' },
+  secondary: { content: 'text', fill: 'surface', border: 'border' },
+  destructive: { content: 'riskHigh', fill: 'riskHighFill' },
+  text: { content: 'accentText' },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** A screen has at most one `primary` button. */
+  variant?: ButtonVariant;
+  icon?: IconGlyph;
+  trailingIcon?: IconGlyph;
+  /** The accessible name, where `label` alone is ambiguous. */
+  accessibilityLabel?: string;
+  isDisabled?: boolean;
+  flex?: number;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  icon,
+  trailingIcon,
+  accessibilityLabel = label,
+  isDisabled,
+  flex,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { content, fill, border } = VARIANT_COLORS[variant];
+  const isText = variant === 'text';
+
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[
+        { flex, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+        !isText && { minHeight: 54, paddingHorizontal: 12, paddingVertical: 8 },
+        fill && { backgroundColor: colors[fill], borderRadius: CORNER_RADIUS },
+        border && { borderColor: colors[border], borderWidth: 1 },
+      ]}
+    >
+      {icon && <Icon glyph={icon} color={content} size={20} />}
+      <Text variant={variant === 'primary' ? 'button' : 'title'} color={content} align="center">
+        {label}
+      </Text>
+      {trailingIcon && <Icon glyph={trailingIcon} color={content} size={20} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { getFieldFrameStyle } from './fieldFrame';
+import { FittedText } from './FittedText';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `selected`: the next digit replaces the text. `typing`: it is appended. */
+export type TileFocus = 'none' | 'selected' | 'typing';
+
+interface NumberTileProps {
+  /** Passed to `onPress`, so that every tile of a form can share one stable handler. */
+  path: string;
+  caption: string;
+  text: string;
+  accessibilityLabel: string;
+  focus: TileFocus;
+  isInvalid: boolean;
+  flex: number;
+  onPress: (path: string) => void;
+}
+
+/** A field that the keypad edits. */
+export const NumberTile = memo(function NumberTile({
+  path,
+  caption,
+  text,
+  accessibilityLabel,
+  focus,
+  isInvalid,
+  flex,
+  onPress,
+}: NumberTileProps): ReactElement {
+  const theme = useTheme();
+  const isFocused = focus !== 'none';
+  const isSelected = focus === 'selected' && text !== '';
+  const isPlaceholder = !isFocused && text === '';
+
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      aria-expanded={isFocused}
+      onPress={() => onPress(path)}
+      style={[
+        getFieldFrameStyle(theme, isFocused, isInvalid),
+        { flex, justifyContent: 'space-between' },
+      ]}
+    >
+      <Text variant="label" color="textMuted" numberOfLines={2}>
+        {caption}
+      </Text>
+      <FittedText
+        variant="number"
+        color={isPlaceholder ? 'textMuted' : isSelected ? 'accentText' : 'text'}
+        style={[
+          { alignSelf: 'flex-start', maxWidth: '100%' },
+          isSelected && { backgroundColor: theme.colors.accentTint },
+          isFocused && { borderRightWidth: 2, borderColor: theme.colors.accent, paddingRight: 1 },
+        ]}
+      >
+        {/* A zero-width space keeps the line height of an empty, focused field. */}
+        {isPlaceholder ? '–' : text || '\u200B'}
+      </FittedText>
+    </Touchable>
+  );
+});
