@@ -19,7 +19,7 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       // Each icon is one ES module. Pre-bundling a newly imported one would reload the page.
       exclude: ['lucide-react-native'],
-      include: ['react-native-svg'],
+      include: ['react', 'react/jsx-dev-runtime', 'react-native-svg'],
       rolldownOptions: { resolve: { extensions: EXTENSIONS }, transform: { define } },
     },
     server: { port: 5173, strictPort: true },

@@ -24,7 +24,7 @@ function registerScene(sceneName: string, runScene: Scene): void {
       await page.emulateMedia({ colorScheme });
       await page.goto(`/?textScale=${TEXT_SCALE}`);
       await runScene(page);
-      await page.locator('#root > *').first().waitFor();
+      await page.locator('#root > :visible').first().waitFor();
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${imageName}.png`) });
     });

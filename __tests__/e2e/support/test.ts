@@ -16,7 +16,7 @@ const PREVIEW_ONLY_WARNINGS = [
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => problems.push(error.stack || error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'error' || message.type() === 'warning';
       if (isProblem && !PREVIEW_ONLY_WARNINGS.some((text) => message.text().includes(text))) {

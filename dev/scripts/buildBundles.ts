@@ -1,0 +1,45 @@
+// Builds the release bundle of each platform and compiles it to Hermes bytecode.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { findHermesTool } from './findHermesTool';
+
+const PLATFORMS = ['android', 'ios'];
+const OUTPUT_DIRECTORY = 'build/bundles';
+const FORBIDDEN_DIRECTORIES = ['dev', '__tests__', 'benchmarks', 'server'];
+
+function assertOnlyReleaseModules(sourceMapPath: string): void {
+  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const modulePaths = sourceMap.sources.map((source) => path.relative('.', source));
+  if (!modulePaths.includes('index.js')) {
+    throw new Error(`The sources of ${sourceMapPath} do not include index.js.`);
+  }
+  const forbiddenPaths = modulePaths.filter((modulePath) =>
+    FORBIDDEN_DIRECTORIES.some((directory) => modulePath.startsWith(directory + path.sep)),
+  );
+  if (forbiddenPaths.length > 0) {
+    throw new Error(`The release bundle contains ${forbiddenPaths.join(', ')}.`);
+  }
+}
+
+function buildBundle(platform: string): void {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+
+  const metroArguments = [
+    ...['node_modules/react-native/cli.js', 'bundle', '--entry-file', 'index.js'],
+    ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
+    ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+  ];
+  execFileSync(process.execPath, metroArguments, { stdio: ['ignore', 'ignore', 'inherit'] });
+  assertOnlyReleaseModules(sourceMapPath);
+
+  const compilerPath = findHermesTool('hermes-compiler/hermesc', 'hermesc');
+  const compilerArguments = ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath];
+  execFileSync(compilerPath, compilerArguments, { stdio: 'inherit' });
+  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+PLATFORMS.forEach(buildBundle);
