@@ -19,8 +19,8 @@ const TRAILING_AMOUNT = new RegExp(`(\\d\\.?|${GLYPH})$`);
 const TRAILING_DECIMAL = /\.\d*"?$/;
 const TRAILING_GLYPH = new RegExp(`${GLYPH}$`);
 const TRAILING_GLYPH_AND_INCH_MARK = new RegExp(`${GLYPH}?("?)$`);
-/** What one key adds: the separator, a metric unit, or one character with its leading space. */
-const LAST_KEY_TEXT = /( \+ | [cm]?m| ?.)$/;
+/** What one key adds to a term: a metric unit, or one character with its leading space. */
+const LAST_KEY_TEXT = /( [cm]?m| ?.)$/;
 
 /** Whether `key` continues the value of a newly focused field. Other keys replace that value. */
 export function isAppendingKey(key: KeypadKey): boolean {
@@ -32,17 +32,19 @@ export function applyKeypadKey(text: string, key: KeypadKey): string {
   if (key === 'clear') {
     return '';
   }
-  if (key === 'delete') {
-    return text.replace(LAST_KEY_TEXT, '');
-  }
   const terms = text.split(TERM_SEPARATOR);
   const lastTerm = terms.pop() ?? '';
+  if (key === 'delete' && lastTerm === '') {
+    return terms.join(TERM_SEPARATOR);
+  }
   const nextText = [...terms, editTerm(lastTerm, key)].join(TERM_SEPARATOR);
   return nextText.length > MAX_TEXT_LENGTH ? text : nextText;
 }
 
-function editTerm(term: string, key: Exclude<KeypadKey, 'clear' | 'delete'>): string {
+function editTerm(term: string, key: Exclude<KeypadKey, 'clear'>): string {
   switch (key) {
+    case 'delete':
+      return term.replace(LAST_KEY_TEXT, '');
     case '+':
       return TRAILING_AMOUNT.test(term) || TRAILING_UNIT.test(term) ? term + TERM_SEPARATOR : term;
     case 'sign':
