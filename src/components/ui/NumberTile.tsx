@@ -12,7 +12,10 @@ interface NumberTileProps {
   /** Passed to `onPress`, so that every tile of a form can share one stable handler. */
   path: string;
   caption: string;
+  /** True when `caption` is the length that was understood, whose units keep their case. */
+  isEcho: boolean;
   text: string;
+  placeholder?: string;
   accessibilityLabel: string;
   focus: TileFocus;
   isInvalid: boolean;
@@ -24,7 +27,9 @@ interface NumberTileProps {
 export const NumberTile = memo(function NumberTile({
   path,
   caption,
+  isEcho,
   text,
+  placeholder = '–',
   accessibilityLabel,
   focus,
   isInvalid,
@@ -46,7 +51,12 @@ export const NumberTile = memo(function NumberTile({
         { flex, justifyContent: 'space-between' },
       ]}
     >
-      <Text variant="label" color="textMuted" numberOfLines={2}>
+      <Text
+        variant="label"
+        color={isEcho ? 'accentText' : 'textMuted'}
+        numberOfLines={isEcho ? 1 : 2}
+        style={isEcho && { textTransform: 'none', letterSpacing: 0 }}
+      >
         {caption}
       </Text>
       <FittedText
@@ -59,7 +69,7 @@ export const NumberTile = memo(function NumberTile({
         ]}
       >
         {/* A zero-width space keeps the line height of an empty, focused field. */}
-        {isPlaceholder ? '–' : text || '\u200B'}
+        {isPlaceholder ? placeholder : text || '\u200B'}
       </FittedText>
     </Touchable>
   );

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { zArc, zBarSize, zCutout, zSlabShape } from '../../../api/generated/zod.gen';
+import { fieldInputSchema as input } from '../fieldInput';
+import { legFormSchema } from '../legForm';
+
+const sizeFormSchema = z.object({
+  shape: zSlabShape,
+  length: input,
+  width: input,
+  /** The corner that an L shape lacks, at its top right. */
+  notchLength: input,
+  notchWidth: input,
+  diameter: input,
+  pointEntry: z.enum(['sides', 'corners']),
+  /** A further side closes the outline, unless the last one ends at the start. */
+  sides: z.array(legFormSchema),
+  corners: z.array(z.object({ x: input, y: input })),
+  /** The curved edges of a polygon. */
+  arcs: z.array(zArc),
+  thickness: input,
+});
+
+const edgesFormSchema = z.object({
+  /** `all` follows the outline as sides are added, and `some` uses `thickened`. */
+  thickenedScope: z.enum(['none', 'all', 'some']),
+  /** A null `width` or `depth` is the section's own. */
+  thickened: z.array(z.object({ edgeIndex: z.number(), width: input, depth: input })),
+  width: input,
+  depth: input,
+  barCount: input,
+  hasSlopedEdges: z.boolean(),
+  hasBolts: z.boolean(),
+  boltSpacing: input,
+  unformedEdgeIndexes: z.array(z.number()),
+});
+
+/** `left` and `bottom` are measured from the slab's bounding box. An empty one centers the cutout. */
+const cutoutFormSchema = z.discriminatedUnion('shape', [
+  z.object({
+    shape: z.literal('rectangle'),
+    length: input,
+    width: input,
+    left: input,
+    bottom: input,
+  }),
+  z.object({ shape: z.literal('circle'), diameter: input, left: input, bottom: input }),
+  /** A stored outline that no fields describe. It can be kept or removed. */
+  z.object({ shape: z.literal('custom'), contour: zCutout }),
+]);
+
+/** Each top-level key is a section of the slab editor. */
+export const slabFormSchema = z.object({
+  size: sizeFormSchema,
+  rebar: z.object({ barSize: zBarSize.nullable(), spacingX: input, spacingY: input }),
+  edges: edgesFormSchema,
+  cutouts: z.array(cutoutFormSchema),
+  base: z.object({ gravelDepth: input, hasVaporBarrier: z.boolean(), hasWireMesh: z.boolean() }),
+});
+
+export type SlabForm = z.infer<typeof slabFormSchema>;
+export type SizeForm = SlabForm['size'];
+export type EdgesForm = SlabForm['edges'];
+export type CutoutForm = SlabForm['cutouts'][number];
