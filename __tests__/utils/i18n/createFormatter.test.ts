@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { createFormatter } from '../../../src/utils/i18n/createFormatter';
 import { createI18n } from '../../../src/utils/i18n/createI18n';
+import type { FieldKind } from '../../../src/utils/units/fieldKind';
 
 const { t } = createI18n();
 
@@ -51,11 +52,11 @@ describe('the imperial formatter', () => {
     expect(formatter.formatLinearLength(100.00000000000001).text).toBe('100 lf');
   });
 
-  it.each([
+  it.each<[number, FieldKind, string]>([
     [-22.5, 'angle', '-22.5°'],
     [5, 'percent', '5%'],
     [9.5, 'volume', '9.5 yd³'],
-  ] as const)('echoes %d as a %s', (value, kind, expectedText) => {
+  ])('echoes %d as a %s', (value, kind, expectedText) => {
     expect(formatter.formatField(value, kind)).toBe(expectedText);
   });
 });

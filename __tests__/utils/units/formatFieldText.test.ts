@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { formatFieldText } from '../../../src/utils/units/formatFieldText';
 import { convertNmToFeet, convertNmToInches } from '../../../src/utils/units/nanometers';
 import { parseFieldText } from '../../../src/utils/units/parseField';
+import type { FieldKind } from '../../../src/utils/units/fieldKind';
+import type { UnitSystem } from '../../../src/utils/units/unitSystem';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const MAX_LENGTH_NM = 304_800_000_000;
@@ -15,7 +17,7 @@ const anyLengthNm = fc.oneof(
 );
 
 describe('formatFieldText', () => {
-  it.each([
+  it.each<[number, FieldKind, UnitSystem, string]>([
     [30, 'planLength', 'imperial', `30'`],
     [12.53125, 'planLength', 'imperial', `12' 6⅜"`],
     [12.1, 'planLength', 'imperial', `12' 1.2"`],
@@ -25,7 +27,7 @@ describe('formatFieldText', () => {
     [4, 'sectionLength', 'metric', '101.6 mm'],
     [10, 'volume', 'metric', '7.645549'],
     [100, 'count', 'imperial', '100'],
-  ] as const)('formats %d as a %s in %s units', (value, kind, unitSystem, expectedText) => {
+  ])('formats %d as a %s in %s units', (value, kind, unitSystem, expectedText) => {
     expect(formatFieldText(value, kind, unitSystem)).toBe(expectedText);
   });
 

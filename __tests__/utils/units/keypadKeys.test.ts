@@ -22,7 +22,7 @@ function getEcho(keys: string, kind: FieldKind, unitSystem: UnitSystem): string 
 }
 
 describe('the echo of a key sequence', () => {
-  it.each([
+  it.each<[string, FieldKind, UnitSystem, string]>([
     ['1 2 ft 6 ⅜', 'planLength', 'imperial', `12'-6 3/8"`],
     ['1 2 ft 6 in ⅜', 'planLength', 'imperial', `12'-6 3/8"`],
     ['1 2 ft 6 ⅜ in', 'planLength', 'imperial', `12'-6 3/8"`],
@@ -34,7 +34,7 @@ describe('the echo of a key sequence', () => {
     ['sign 8 ft 6', 'coordinate', 'imperial', `-8'-6"`],
     ['3 m 5 0 cm', 'planLength', 'metric', '3.5 m'],
     ['1 0 cm', 'sectionLength', 'metric', '100 mm'],
-  ] as const)('reads %s as a %s in %s units: %s', (keys, kind, unitSystem, expectedEcho) => {
+  ])('reads %s as a %s in %s units: %s', (keys, kind, unitSystem, expectedEcho) => {
     expect(getEcho(keys, kind, unitSystem)).toBe(expectedEcho);
   });
 });

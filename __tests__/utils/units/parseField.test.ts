@@ -1,8 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import { parseFieldText } from '../../../src/utils/units/parseField';
+import type { FieldKind } from '../../../src/utils/units/fieldKind';
+import type { UnitSystem } from '../../../src/utils/units/unitSystem';
 
 describe('parseFieldText', () => {
-  it.each([
+  it.each<[string, FieldKind, UnitSystem, number]>([
     ['12.5', 'planLength', 'imperial', 12.5],
     ['3.81', 'planLength', 'metric', 12.5],
     ['4', 'sectionLength', 'imperial', 4],
@@ -11,7 +13,7 @@ describe('parseFieldText', () => {
     ['7.5', 'percent', 'metric', 7.5],
     ['-90', 'angle', 'imperial', -90],
     ['6', 'count', 'imperial', 6],
-  ] as const)('parses %s as a %s in %s units', (text, kind, unitSystem, expectedValue) => {
+  ])('parses %s as a %s in %s units', (text, kind, unitSystem, expectedValue) => {
     expect(parseFieldText(text, kind, unitSystem)).toBe(expectedValue);
   });
 
@@ -38,14 +40,14 @@ describe('parseFieldText', () => {
     expect(parseFieldText('-', 'coordinate', 'imperial')).toBe(0);
   });
 
-  it.each([
+  it.each<[string, FieldKind]>([
     ['', 'planLength'],
     ['+', 'planLength'],
     ['-4', 'planLength'],
     ['--4', 'coordinate'],
     ['2.5', 'count'],
     ['-5', 'percent'],
-  ] as const)('refuses "%s" as a %s', (text, kind) => {
+  ])('refuses "%s" as a %s', (text, kind) => {
     expect(parseFieldText(text, kind, 'imperial')).toBeNull();
   });
 });

@@ -15,7 +15,7 @@ function listSpecificKeys(kind: FieldKind, unitSystem: UnitSystem, widthPt: numb
 }
 
 describe('getKeypadLayout', () => {
-  it.each([
+  it.each<[FieldKind, UnitSystem, string]>([
     ['planLength', 'imperial', '⅛ ¼ ⅜ ½ ⅝ ¾ ⅞ . 00 ft in +'],
     ['coordinate', 'imperial', '⅛ ¼ ⅜ ½ ⅝ ¾ ⅞ . sign ft in +'],
     ['planLength', 'metric', '. 00 m cm +'],
@@ -23,7 +23,7 @@ describe('getKeypadLayout', () => {
     ['count', 'imperial', '00'],
     ['angle', 'imperial', '. sign'],
     ['percent', 'imperial', '. 00'],
-  ] as const)('gives a %s in %s units the keys %s', (kind, unitSystem, expectedKeys) => {
+  ])('gives a %s in %s units the keys %s', (kind, unitSystem, expectedKeys) => {
     expect(listSpecificKeys(kind, unitSystem, 382)).toBe(expectedKeys);
   });
 
