@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
-import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
-import { jobSchema } from '../src/features/jobs/schemas/job.js';
-import { apiErrorSchema } from '../src/http/apiError.js';
-const d = new OpenApiGeneratorV31([jobSchema, apiErrorSchema]).generateDocument({openapi:'3.1.0', info:{title:'Quarteryard API',version:'1.0.0'}});
-writeFileSync('openapi.json', JSON.stringify(d,null,2)+'\n');
+import { createOpenApiDocument } from '../src/createOpenApiDocument.js';
+import { routes } from '../src/routes.js';
+
+const outputUrl = new URL('../openapi.json', import.meta.url);
+
+writeFileSync(outputUrl, `${JSON.stringify(createOpenApiDocument(routes), null, 2)}\n`);

@@ -9,9 +9,17 @@ const commonFields = { id: z.uuid(), name: nameSchema, pourNumber: pourNumberSch
 
 export const elementSchema = z
   .discriminatedUnion('type', [
-    z.object({ ...commonFields, type: z.literal('slab'), params: slabParamsSchema }).meta({ id: 'SlabElement' }),
-    z.object({ ...commonFields, type: z.literal('foundation'), params: foundationParamsSchema }).meta({ id: 'FoundationElement' }),
-    z.object({ ...commonFields, type: z.literal('steps'), params: stepsParamsSchema }).meta({ id: 'StepsElement' }),
-    z.object({ ...commonFields, type: z.literal('pier'), params: pierParamsSchema }).meta({ id: 'PierElement' }),
+    z
+      .object({ ...commonFields, type: z.literal('slab'), params: slabParamsSchema })
+      .meta({ id: 'SlabElement' }),
+    z
+      .object({ ...commonFields, type: z.literal('foundation'), params: foundationParamsSchema })
+      .meta({ id: 'FoundationElement' }),
+    z
+      .object({ ...commonFields, type: z.literal('steps'), params: stepsParamsSchema })
+      .meta({ id: 'StepsElement' }),
+    z
+      .object({ ...commonFields, type: z.literal('pier'), params: pierParamsSchema })
+      .meta({ id: 'PierElement' }),
   ])
   .meta({ id: 'JobElement' });

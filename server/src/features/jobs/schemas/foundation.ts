@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import {
-  barCountSchema, barSizeSchema, MAX_LIST_LENGTH, optionalSectionSizeInSchema, planLengthFtSchema, planOffsetFtSchema, pourNumberSchema, sectionSizeInSchema, spacingInSchema, turnAngleDegSchema, wallThicknessInSchema,
+  barCountSchema,
+  barSizeSchema,
+  MAX_LIST_LENGTH,
+  optionalSectionSizeInSchema,
+  planLengthFtSchema,
+  planOffsetFtSchema,
+  pourNumberSchema,
+  sectionSizeInSchema,
+  spacingInSchema,
+  turnAngleDegSchema,
+  wallThicknessInSchema,
   createNullableSchema,
 } from './scalars.js';
 

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { createTextSchema } from '../../../database/createTextSchema.js';
 import { elementSchema } from './element.js';
 import {
-  lapInSchema, MAX_POUR_COUNT, nameSchema, pourNumberSchema, truckCapacityYdSchema, wastePctSchema,
+  lapInSchema,
+  MAX_POUR_COUNT,
+  nameSchema,
+  pourNumberSchema,
+  truckCapacityYdSchema,
+  wastePctSchema,
   createNullableSchema,
 } from './scalars.js';
 

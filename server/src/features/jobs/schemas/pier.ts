@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import {
-  barCountSchema, barSizeSchema, pierCountSchema, planLengthFtSchema, sectionSizeInSchema, spacingInSchema,
+  barCountSchema,
+  barSizeSchema,
+  pierCountSchema,
+  planLengthFtSchema,
+  sectionSizeInSchema,
+  spacingInSchema,
 } from './scalars.js';
 
 export const pierParamsSchema = z

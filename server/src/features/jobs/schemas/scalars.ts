@@ -60,6 +60,8 @@ export const truckCapacityYdSchema = z.number().min(1).max(14).meta({ id: 'Truck
 export const barSizeSchema = z.enum(['#3', '#4', '#5', '#6']).meta({ id: 'BarSize' });
 
 /** Replaces `schema.nullable()`, which zod-to-openapi can merge into the shared component itself. */
-export function createNullableSchema<Schema extends z.ZodType>(schema: Schema): z.ZodUnion<readonly [Schema, z.ZodNull]> {
+export function createNullableSchema<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodUnion<readonly [Schema, z.ZodNull]> {
   return z.union([schema, z.null()]);
 }

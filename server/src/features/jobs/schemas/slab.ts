@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import {
-  barCountSchema, barSizeSchema, coordinateFtSchema, MAX_LIST_LENGTH, optionalSectionSizeInSchema, sectionSizeInSchema, slabThicknessInSchema, spacingInSchema,
+  barCountSchema,
+  barSizeSchema,
+  coordinateFtSchema,
+  MAX_LIST_LENGTH,
+  optionalSectionSizeInSchema,
+  sectionSizeInSchema,
+  slabThicknessInSchema,
+  spacingInSchema,
   createNullableSchema,
 } from './scalars.js';
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import {
-  MAX_LIST_LENGTH, optionalSectionSizeInSchema, planLengthFtSchema, planOffsetFtSchema, riserCountSchema, sectionSizeInSchema,
+  MAX_LIST_LENGTH,
+  optionalSectionSizeInSchema,
+  planLengthFtSchema,
+  planOffsetFtSchema,
+  riserCountSchema,
+  sectionSizeInSchema,
 } from './scalars.js';
 
 const flightSchema = z

@@ -1,0 +1,8 @@
+import type { Logger } from 'pino';
+import type { Database } from './database/createDatabase.js';
+
+/** Everything that a route handler reaches outside the request. */
+export interface Dependencies {
+  database: Database;
+  logger: Logger;
+}

@@ -1,0 +1,62 @@
+import { Router, type Request, type RequestHandler } from 'express';
+import type { z } from 'zod';
+import type { Dependencies } from '../dependencies.js';
+import { ApiError } from './apiError.js';
+import type { RequestSchemas, Route } from './defineRoute.js';
+import { handleError, handleUnknownRoute } from './errorHandlers.js';
+import { parseJsonBody } from './parseJsonBody.js';
+
+/** Bounds the response size: an invalid body can have an issue for each array entry. */
+const MAX_REPORTED_ISSUE_COUNT = 20;
+
+function convertToExpressPath(openApiPath: string): string {
+  return openApiPath.replace(/\{(\w+)\}/g, ':$1');
+}
+
+function parseRequestPart<Output>(
+  request: Request,
+  part: keyof RequestSchemas,
+  schema: z.ZodType<Output>,
+): Output {
+  const result = schema.safeParse(request[part]);
+  if (result.success) {
+    return result.data;
+  }
+  const issues = result.error.issues
+    .slice(0, MAX_REPORTED_ISSUE_COUNT)
+    .map((issue) => ({ path: [part, ...issue.path], message: issue.message }));
+  throw new ApiError(400, {
+    code: 'invalid_request',
+    message: `Validation of the request ${part} failed.`,
+    details: { issues },
+  });
+}
+
+function createRequestHandler(route: Route, dependencies: Dependencies): RequestHandler {
+  const { params, query, body } = route.request;
+  return async (request, response) => {
+    const parsedRequest = {
+      params: params && parseRequestPart(request, 'params', params),
+      query: query && parseRequestPart(request, 'query', query),
+      body: body && parseRequestPart(request, 'body', body),
+    };
+    const result = await route.handleRequest(parsedRequest, dependencies);
+    // Parsing strips undeclared properties, such as the other columns of a database row.
+    response.status(route.response.status).json(route.response.schema.parse(result));
+  };
+}
+
+/** Mounts `routes`, and answers every other request and every failure in the error format. */
+export function createRouter(routes: readonly Route[], dependencies: Dependencies): Router {
+  const router = Router();
+  router.use(parseJsonBody);
+  for (const route of routes) {
+    router[route.method](
+      convertToExpressPath(route.path),
+      createRequestHandler(route, dependencies),
+    );
+  }
+  router.use(handleUnknownRoute);
+  router.use(handleError);
+  return router;
+}
