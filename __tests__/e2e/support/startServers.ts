@@ -1,11 +1,16 @@
+import { startApiServer } from './startApiServer';
 import { startPreview } from './startPreview';
 
-/** Playwright's global set-up. Workers inherit PREVIEW_URL. Returns the teardown. */
+/** Playwright's global set-up. Workers inherit PREVIEW_URL and API_URL. Returns the teardown. */
 export default async function startServers() {
   if (process.env.PREVIEW_URL !== undefined) {
     return undefined;
   }
   const preview = await startPreview(`${process.env.E2E_OUTPUT_DIRECTORY}/preview`);
+  const apiServer = await startApiServer();
   process.env.PREVIEW_URL = preview.url;
-  return preview.stop;
+  process.env.API_URL = apiServer.url;
+  return async () => {
+    await Promise.all([preview.stop(), apiServer.stop()]);
+  };
 }
