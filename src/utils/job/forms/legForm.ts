@@ -32,3 +32,14 @@ export function readLegs(
     return { lengthFt, angleDeg: turn === 'left' ? angleDeg : 0 - angleDeg };
   });
 }
+
+const SUBSTITUTE_LENGTH_FT = 10;
+
+/** Replaces each NaN, so that a preview can be traced: a length becomes half the longest known one. */
+export function substituteUnknownLegs(legs: readonly TraverseLeg[]): TraverseLeg[] {
+  const longestFt = Math.max(...legs.map(({ lengthFt }) => lengthFt || 0));
+  return legs.map(({ lengthFt, angleDeg }) => ({
+    lengthFt: lengthFt || longestFt / 2 || SUBSTITUTE_LENGTH_FT,
+    angleDeg: angleDeg || 0,
+  }));
+}

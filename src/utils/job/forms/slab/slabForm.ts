@@ -23,10 +23,11 @@ const sizeFormSchema = z.object({
 const edgesFormSchema = z.object({
   /** `all` follows the outline as sides are added, and `some` uses `thickened`. */
   thickenedScope: z.enum(['none', 'all', 'some']),
-  /** A null `width` or `depth` is the section's own. */
+  /** With `hasSizePerEdge`, an entry's `width` and `depth` override the common ones. */
   thickened: z.array(z.object({ edgeIndex: z.number(), width: input, depth: input })),
   width: input,
   depth: input,
+  hasSizePerEdge: z.boolean(),
   barCount: input,
   hasSlopedEdges: z.boolean(),
   hasBolts: z.boolean(),
