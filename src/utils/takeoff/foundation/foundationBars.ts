@@ -1,0 +1,70 @@
+import type { BarSize, FoundationParams } from '../../api/generated/types.gen';
+import { convertFeetToNm, convertInchesToNm } from '../../units/nanometers';
+import { sumBy } from '../arithmetic';
+import { COVER_NM, type BarSet } from '../rebar/barSet';
+import { BAR_DIAMETERS_IN } from '../rebar/barSizes';
+import { getCornerBarLengthNm, getLapNm, type LapSettings } from '../rebar/laps';
+import { measureFoundation } from './foundationGeometry';
+
+const CORNER_BARS_PER_HORIZONTAL_BAR = 2;
+const INTERIOR_FOOTING_BAR_COUNT = 2;
+/** 3 in of cover under the hook and 1½ in at the top of the wall. */
+const UPRIGHT_COVER_NM = convertInchesToNm(4.5);
+const HOOK_DIAMETER_COUNT = 16;
+
+function listHorizontalBars(
+  params: FoundationParams,
+  barSize: BarSize,
+  laps: LapSettings,
+): BarSet[] {
+  const { hasCornerBars, horizontalBarCount } = params;
+  const { runs, cornerCount } = measureFoundation(params);
+  const cornerLapNm = hasCornerBars ? 0 : getLapNm(barSize, laps);
+  const barSets = runs.map((run, runIndex): BarSet => ({
+    role: 'horizontal',
+    barSize,
+    lengthNm: run.lengthNm + (runIndex < cornerCount ? cornerLapNm : 0),
+    barCount: horizontalBarCount,
+  }));
+  if (hasCornerBars) {
+    barSets.push({
+      role: 'corner',
+      barSize,
+      lengthNm: getCornerBarLengthNm(barSize, laps),
+      barCount: CORNER_BARS_PER_HORIZONTAL_BAR * cornerCount * horizontalBarCount,
+    });
+  }
+  return barSets;
+}
+
+function listUprights(params: FoundationParams, barSize: BarSize): BarSet[] {
+  if (params.wallHeightIn === 0) {
+    return [];
+  }
+  const spacingNm = convertInchesToNm(params.uprightSpacingIn);
+  const { runs } = measureFoundation(params);
+  const heightNm =
+    convertInchesToNm(params.wallHeightIn) + convertInchesToNm(params.footingDepthIn);
+  const hookNm = convertInchesToNm(HOOK_DIAMETER_COUNT * BAR_DIAMETERS_IN[barSize]);
+  const barCount =
+    sumBy(runs, (run) => Math.ceil(run.lengthNm / spacingNm)) + (params.isClosed ? 0 : 1);
+  return [{ role: 'upright', barSize, lengthNm: heightNm - UPRIGHT_COVER_NM + hookNm, barCount }];
+}
+
+export function listFoundationBarSets(params: FoundationParams, laps: LapSettings): BarSet[] {
+  const { barSize } = params;
+  if (barSize === null) {
+    return [];
+  }
+  const interiorBars = params.interiorFootings.map(({ lengthFt }): BarSet => ({
+    role: 'interiorFooting',
+    barSize,
+    lengthNm: convertFeetToNm(lengthFt) - 2 * COVER_NM,
+    barCount: INTERIOR_FOOTING_BAR_COUNT,
+  }));
+  return [
+    ...listHorizontalBars(params, barSize, laps),
+    ...listUprights(params, barSize),
+    ...interiorBars,
+  ];
+}
