@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PourOrder } from '../../../utils/takeoff/takeoff';
+import { Card } from '../../ui/Card';
+import { useFormatter } from '../../ui/FormatterContext';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { CardHeading } from './CardHeading';
+
+export function BagsCard({ pour }: { pour: PourOrder }): ReactElement {
+  const { t } = useTranslation();
+  const { formatCount, formatWeight } = useFormatter();
+  const bags = [
+    { weightLb: 80, bagCount: pour.bagCount80Lb },
+    { weightLb: 60, bagCount: pour.bagCount60Lb },
+    { weightLb: 40, bagCount: pour.bagCount40Lb },
+  ];
+
+  return (
+    <Card style={{ padding: 14, gap: 10 }}>
+      <CardHeading title={t('results.bags.title')} detail={t('results.bags.hint')} />
+      <Row gap={8} align="flex-end">
+        {bags.map(({ weightLb, bagCount }) => {
+          const label = t('results.bags.size', { weight: formatWeight(weightLb).text });
+          const value = formatCount(bagCount);
+          return (
+            <Column
+              key={weightLb}
+              flex={1}
+              accessible
+              role="group"
+              aria-label={t('results.labeledValue', { label, value })}
+            >
+              <Text variant="label" color="textMuted">
+                {label}
+              </Text>
+              <Text variant="number">{value}</Text>
+            </Column>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
