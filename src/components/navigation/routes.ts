@@ -9,8 +9,8 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** The part of JobDetails that a link scrolls to. */
-export type JobDetailsField = 'name' | 'waste' | 'truck' | 'rebar' | 'mix';
+/** The part of JobDetails that a link opens. */
+export type JobDetailsField = 'waste' | 'truck' | 'rebar' | 'mix';
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

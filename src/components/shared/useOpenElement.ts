@@ -4,6 +4,7 @@ import { selectElementDraft } from '../../state/editor/editorSelectors';
 import { elementDraftChanged } from '../../state/editor/editorSlice';
 import { useAppStore } from '../../state/hooks';
 import { selectJob } from '../../state/jobs/jobSelectors';
+import { selectUnitSystem } from '../../state/settings/settingsSlice';
 import { createDraftFromElement } from '../../utils/job/forms/elementDraft';
 import type { RootNavigation } from '../navigation/routes';
 
@@ -18,7 +19,8 @@ export function useOpenElement(jobId: string): (elementId: string) => void {
       if (!selectElementDraft(state, elementId)) {
         const element = selectJob(state, jobId)?.elements.find(({ id }) => id === elementId);
         if (!element) return;
-        store.dispatch(elementDraftChanged(createDraftFromElement(element, jobId)));
+        const draft = createDraftFromElement(element, jobId, selectUnitSystem(state));
+        store.dispatch(elementDraftChanged(draft));
       }
       navigation.navigate('ElementEditor', { elementId, isShortcut: false });
     },

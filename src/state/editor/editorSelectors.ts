@@ -1,20 +1,30 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import { selectJob } from '../jobs/jobSelectors';
 import type { RootState } from '../rootState';
-import type { InvalidJobText } from './editorState';
+import type { InvalidJobInputs } from './editorState';
 
-const NO_INVALID_TEXT: InvalidJobText = {};
+const NO_INVALID_INPUTS: InvalidJobInputs = {};
 
 export function selectElementDraft(state: RootState, elementId: string): ElementDraft | undefined {
   return state.editor.elementDrafts.find(({ id }) => id === elementId);
 }
 
-/** Drafts of new elements, and uncommitted edits of elements that are in the job. */
+/** Edited drafts: of new elements, and of elements that are in the job. */
 export const selectUnfinishedDrafts = createSelector(
   [(state: RootState) => state.editor.elementDrafts, (_state: RootState, jobId: string) => jobId],
-  (drafts, jobId) => drafts.filter((draft) => draft.jobId === jobId),
+  (drafts, jobId) => drafts.filter((draft) => draft.jobId === jobId && draft.isEdited),
 );
 
-export function selectInvalidJobText(state: RootState, jobId: string): InvalidJobText {
-  return state.editor.invalidTextByJobId[jobId] ?? NO_INVALID_TEXT;
+export function selectInvalidJobInputs(state: RootState, jobId: string): InvalidJobInputs {
+  return state.editor.invalidInputsByJobId[jobId] ?? NO_INVALID_INPUTS;
 }
+
+/** One name per element of the job, committed or not. */
+export const selectElementNames = createSelector(
+  [selectJob, selectUnfinishedDrafts],
+  (job, drafts) => {
+    const entries = [...(job?.elements ?? []), ...drafts];
+    return [...new Map(entries.map(({ id, name }) => [id, name])).values()];
+  },
+);

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import type { FieldInput } from '../../utils/job/forms/fieldInput';
 import {
   draftJobReplaced,
   elementCommitted,
@@ -13,7 +14,7 @@ import type { EditorState } from './editorState';
 const initialState: EditorState = {
   formatVersion: FORMAT_VERSION,
   elementDrafts: [],
-  invalidTextByJobId: {},
+  invalidInputsByJobId: {},
 };
 
 function upsertDraft(state: EditorState, draft: ElementDraft): void {
@@ -37,22 +38,25 @@ export const editorSlice = createSlice({
     elementDraftDiscarded(state, { payload: elementId }: PayloadAction<string>) {
       removeDraft(state, elementId);
     },
-    jobTextRejected(
+    jobInputRejected(
       state,
-      { payload }: PayloadAction<{ jobId: string; fieldName: string; text: string }>,
+      { payload }: PayloadAction<{ jobId: string; fieldName: string; input: string | FieldInput }>,
     ) {
-      const { jobId, fieldName, text } = payload;
-      state.invalidTextByJobId[jobId] = { ...state.invalidTextByJobId[jobId], [fieldName]: text };
+      const { jobId, fieldName, input } = payload;
+      state.invalidInputsByJobId[jobId] = {
+        ...state.invalidInputsByJobId[jobId],
+        [fieldName]: input,
+      };
     },
-    jobTextAccepted(state, { payload }: PayloadAction<{ jobId: string; fieldName: string }>) {
-      delete state.invalidTextByJobId[payload.jobId]?.[payload.fieldName];
+    jobInputAccepted(state, { payload }: PayloadAction<{ jobId: string; fieldName: string }>) {
+      delete state.invalidInputsByJobId[payload.jobId]?.[payload.fieldName];
     },
   },
   extraReducers: (builder) => {
     builder
       .addCase(draftJobReplaced, (state, { payload: { next } }) => {
         state.elementDrafts = next.elementDrafts;
-        state.invalidTextByJobId = { [next.job.id]: next.invalidText };
+        state.invalidInputsByJobId = { [next.job.id]: next.invalidInputs };
       })
       .addCase(elementCommitted, (state, { payload }) => removeDraft(state, payload.element.id))
       .addCase(elementDeleted, (state, { payload }) => removeDraft(state, payload.element.id))
@@ -66,5 +70,5 @@ export const editorSlice = createSlice({
   },
 });
 
-export const { elementDraftChanged, elementDraftDiscarded, jobTextRejected, jobTextAccepted } =
+export const { elementDraftChanged, elementDraftDiscarded, jobInputRejected, jobInputAccepted } =
   editorSlice.actions;

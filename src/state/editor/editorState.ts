@@ -1,18 +1,22 @@
 import { z } from 'zod';
 import { type ElementDraft, elementDraftSchema } from '../../utils/job/forms/elementDraft';
+import { type FieldInput, fieldInputSchema } from '../../utils/job/forms/fieldInput';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
 
-/** Text that a job's field refused, by field name. The job keeps that field's last valid value. */
-export type InvalidJobText = Record<string, string>;
+/** Input that a job's field refused, by field name. The job keeps that field's last valid value. */
+export type InvalidJobInputs = Record<string, string | FieldInput>;
 
 export interface EditorState {
   formatVersion: typeof FORMAT_VERSION;
   elementDrafts: ElementDraft[];
-  invalidTextByJobId: Record<string, InvalidJobText>;
+  invalidInputsByJobId: Record<string, InvalidJobInputs>;
 }
 
 export const editorStateSchema: z.ZodType<EditorState> = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   elementDrafts: z.array(elementDraftSchema),
-  invalidTextByJobId: z.record(z.string(), z.record(z.string(), z.string())),
+  invalidInputsByJobId: z.record(
+    z.string(),
+    z.record(z.string(), z.union([z.string(), fieldInputSchema])),
+  ),
 });

@@ -10,6 +10,8 @@ export function selectJob(state: RootState, jobId: string): Job | undefined {
 export function selectDraftJobWithContent(state: RootState): Job | undefined {
   const { draft, isDraftEdited } = state.jobs;
   if (!draft) return undefined;
-  const hasElementDrafts = state.editor.elementDrafts.some(({ jobId }) => jobId === draft.id);
+  const hasElementDrafts = state.editor.elementDrafts.some(
+    ({ jobId, isEdited }) => jobId === draft.id && isEdited,
+  );
   return isDraftEdited || hasElementDrafts ? draft : undefined;
 }

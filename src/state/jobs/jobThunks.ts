@@ -1,7 +1,7 @@
 import { createJob } from '../../utils/job/createJob';
 import {
   selectElementDraft,
-  selectInvalidJobText,
+  selectInvalidJobInputs,
   selectUnfinishedDrafts,
 } from '../editor/editorSelectors';
 import type { AppThunk } from '../rootState';
@@ -17,7 +17,7 @@ export function replaceDraftJob(next: JobSnapshot): AppThunk {
       job,
       isEdited: state.jobs.isDraftEdited,
       elementDrafts: selectUnfinishedDrafts(state, job.id),
-      invalidText: selectInvalidJobText(state, job.id),
+      invalidInputs: selectInvalidJobInputs(state, job.id),
     };
     dispatch(draftJobReplaced({ next, previous: previous ?? null }));
   };
@@ -33,7 +33,7 @@ export function startJob(jobId: string, name: string): AppThunk {
       strengthNote: lastJob.strengthNote,
     };
     const job = createJob(jobId, name, reusedFields ?? {});
-    dispatch(replaceDraftJob({ job, isEdited: false, elementDrafts: [], invalidText: {} }));
+    dispatch(replaceDraftJob({ job, isEdited: false, elementDrafts: [], invalidInputs: {} }));
   };
 }
 

@@ -6,7 +6,11 @@ import type { JobsState } from './jobsState';
 
 type JobAction<Fields> = PayloadAction<{ jobId: string } & Fields>;
 
-const initialState: JobsState = { formatVersion: FORMAT_VERSION, draft: null, isDraftEdited: false };
+const initialState: JobsState = {
+  formatVersion: FORMAT_VERSION,
+  draft: null,
+  isDraftEdited: false,
+};
 
 function editJob(state: JobsState, jobId: string, applyEdit: (job: Job) => void): void {
   if (state.draft?.id !== jobId) return;

@@ -1,6 +1,13 @@
 import { z } from 'zod';
+import { zTruckCapacityYd } from '../../utils/api/generated/zod.gen';
 import type { UnitSystem } from '../../utils/units/unitSystem';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
+
+/** 0 flags no load. The upper limit is the largest truck. */
+export const shortLoadYdSchema = z
+  .number()
+  .min(0)
+  .max(zTruckCapacityYd.maxValue ?? Infinity);
 
 export interface SettingsState {
   formatVersion: typeof FORMAT_VERSION;
@@ -12,5 +19,5 @@ export interface SettingsState {
 export const settingsStateSchema: z.ZodType<SettingsState> = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   unitSystem: z.enum(['imperial', 'metric']),
-  shortLoadYd: z.number().nonnegative(),
+  shortLoadYd: shortLoadYdSchema,
 });

@@ -1,13 +1,13 @@
 import type { Job, JobElement } from '../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../utils/job/forms/elementDraft';
-import type { InvalidJobText } from '../editor/editorState';
+import type { InvalidJobInputs } from '../editor/editorState';
 
 /** A job with everything that was typed for it but not committed. */
 export interface JobSnapshot {
   job: Job;
   isEdited: boolean;
   elementDrafts: ElementDraft[];
-  invalidText: InvalidJobText;
+  invalidInputs: InvalidJobInputs;
 }
 
 export interface DeletedElement {

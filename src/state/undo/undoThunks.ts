@@ -1,13 +1,15 @@
-import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import { selectElementDraft } from '../editor/editorSelectors';
 import { elementDraftChanged, elementDraftDiscarded } from '../editor/editorSlice';
 import { elementRestored } from '../jobs/jobsSlice';
 import { replaceDraftJob } from '../jobs/jobThunks';
 import type { AppThunk } from '../rootState';
 import { selectUndoEntry, undoDismissed, undoOffered } from './undoSlice';
 
-export function discardDraftWithUndo(draft: ElementDraft): AppThunk {
-  return (dispatch) => {
-    dispatch(elementDraftDiscarded(draft.id));
+export function discardDraftWithUndo(elementId: string): AppThunk {
+  return (dispatch, getState) => {
+    const draft = selectElementDraft(getState(), elementId);
+    if (!draft) return;
+    dispatch(elementDraftDiscarded(elementId));
     dispatch(undoOffered({ type: 'draftDiscarded', draft }));
   };
 }

@@ -1,1 +1,20 @@
-export const jobs = {} as const;
+export const jobs = {
+  title: 'Jobs',
+  emptyTitle: 'No jobs yet – start a takeoff',
+  emptyMessage: 'Enter the size. Get yards, trucks, rebar and forms, even with no signal.',
+  shortcuts: { rectangle: 'Slab', lShape: 'L shape', circle: 'Circle', polygon: 'Any shape' },
+  startTakeoff: 'Start a takeoff',
+  newJob: 'New job',
+  defaultName: 'Untitled job',
+  draft: 'Draft',
+  elementCount_one: '{{count}} element',
+  elementCount_other: '{{count}} elements',
+  noYards: 'Nothing to order yet',
+  savedOnPhone: 'Saved on this phone',
+  replaceTitle: 'Replace your draft?',
+  replaceMessage: 'This phone keeps one draft. Starting a new job replaces “{{name}}”.',
+  replace: 'Replace',
+  keepDraft: 'Keep my draft',
+  replaced: 'Replaced “{{name}}”',
+  dismissUndo: 'Dismiss',
+} as const;

@@ -1,0 +1,55 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useAppStore } from '../../state/hooks';
+import { selectRestorableRoutes, stackChanged } from '../../state/navigation/navigationSlice';
+import { ElementEditorScreen } from '../screens/elementEditor/ElementEditorScreen';
+import { JobDetailsScreen } from '../screens/jobDetails/JobDetailsScreen';
+import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
+import { ResultsScreen } from '../screens/results/ResultsScreen';
+import type { Theme } from '../ui/theme';
+import { useReducedMotion } from '../ui/useReducedMotion';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+export function RootNavigator(): ReactElement {
+  const store = useAppStore();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isMotionReduced = useReducedMotion();
+  const [initialState] = useState(() => ({
+    routes: [{ name: 'Tabs' }, ...selectRestorableRoutes(store.getState())],
+  }));
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onStateChange={(state) => store.dispatch(stackChanged(state?.routes ?? []))}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+        <Stack.Screen name="JobDetails" component={JobDetailsScreen} />
+        <Stack.Screen name="ElementEditor" component={ElementEditorScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,84 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectUnfinishedDrafts } from '../../../state/editor/editorSelectors';
+import { useAppSelector } from '../../../state/hooks';
+import { selectJob } from '../../../state/jobs/jobSelectors';
+import type { SlabShape } from '../../../utils/api/generated/types.gen';
+import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ElementShortcuts } from '../../shared/ElementShortcuts';
+import { UndoSnackbar } from '../../shared/UndoSnackbar';
+import { useStartElement } from '../../shared/useStartElement';
+import { Button } from '../../ui/Button';
+import { Screen, ScreenContent } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Sheet } from '../../ui/Sheet';
+import { StatusView } from '../../ui/StatusView';
+import { ElementList } from './ElementList';
+import { JobSummaryCard } from './JobSummaryCard';
+import { LimitNotice } from './LimitNotice';
+import { OrderFooter } from './OrderFooter';
+import { useJobLimits } from './useJobLimits';
+
+export function JobEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'JobEditor'>): ReactElement | null {
+  const { jobId } = route.params;
+  const { t } = useTranslation();
+  const job = useAppSelector((state) => selectJob(state, jobId));
+  const unfinishedCount = useAppSelector((state) => selectUnfinishedDrafts(state, jobId).length);
+  const order = useMemo(() => job && calculateOrder(job), [job]);
+  const startElement = useStartElement();
+  const limits = useJobLimits(jobId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  if (!job || !order) return null;
+
+  function addElement(shape: SlabShape): void {
+    setIsPickerOpen(false);
+    startElement({ jobId, shape, isShortcut: false });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={job.name} onBack={navigation.goBack} />
+      <ScreenContent>
+        <JobSummaryCard
+          job={job}
+          onOpen={(field) => navigation.navigate('JobDetails', { jobId, field })}
+        />
+        {job.elements.length + unfinishedCount === 0 ? (
+          <>
+            <StatusView title={t('jobEditor.emptyTitle')} message={t('jobEditor.emptyMessage')} />
+            <ElementShortcuts onSelect={addElement} />
+          </>
+        ) : (
+          <>
+            <SectionTitle>{t('jobEditor.elements')}</SectionTitle>
+            <ElementList job={job} order={order} checkAddition={limits.checkAddition} />
+            <Button
+              icon={Plus}
+              label={t('jobEditor.addElement')}
+              onPress={() => setIsPickerOpen(limits.checkAddition())}
+            />
+          </>
+        )}
+      </ScreenContent>
+      {limits.message && <LimitNotice message={limits.message} onDismiss={limits.clearMessage} />}
+      <UndoSnackbar onJobRestored={navigation.popToTop} />
+      <OrderFooter
+        order={order}
+        unfinishedCount={unfinishedCount}
+        onOpenResults={() => navigation.navigate('Results', { jobId })}
+      />
+      {isPickerOpen && (
+        <Sheet title={t('jobEditor.addElement')} onClose={() => setIsPickerOpen(false)}>
+          <ElementShortcuts onSelect={addElement} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

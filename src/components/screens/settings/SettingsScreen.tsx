@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import {
+  selectShortLoadYd,
+  selectUnitSystem,
+  shortLoadChanged,
+  unitSystemChanged,
+} from '../../../state/settings/settingsSlice';
+import { shortLoadYdSchema } from '../../../state/settings/settingsState';
+import type { FieldRule } from '../../../utils/job/forms/fieldRules';
+import type { UnitSystem } from '../../../utils/units/unitSystem';
+import { KeypadFormLayout } from '../../shared/form/KeypadFormLayout';
+import { NumberFieldRow } from '../../shared/form/NumberFieldRow';
+import { useLiveNumberForm } from '../../shared/useLiveNumberForm';
+import { Banner } from '../../ui/Banner';
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/ScreenHeader';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Text } from '../../ui/Text';
+
+const SHORT_LOAD: FieldRule = { kind: 'volume', range: shortLoadYdSchema };
+const UNIT_SYSTEMS: readonly UnitSystem[] = ['imperial', 'metric'];
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const unitSystem = useAppSelector(selectUnitSystem);
+  const shortLoadYd = useAppSelector(selectShortLoadYd);
+  const numberForm = useLiveNumberForm({
+    fields: [{ path: 'shortLoad', rule: SHORT_LOAD, value: shortLoadYd }],
+    onChange: ({ value }) => dispatch(shortLoadChanged(value ?? shortLoadYd)),
+  });
+
+  function changeUnitSystem(nextUnitSystem: UnitSystem): void {
+    numberForm.resetFields(['shortLoad']);
+    dispatch(unitSystemChanged(nextUnitSystem));
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('settings.title')} />
+      <KeypadFormLayout keypadForm={numberForm} hasBottomInset={false}>
+        <SectionTitle>{t('settings.units')}</SectionTitle>
+        <SegmentedControl
+          label={t('settings.units')}
+          options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.${value}.name`) }))}
+          value={unitSystem}
+          onChange={changeUnitSystem}
+        />
+        <Text variant="caption" color="textMuted">
+          {t(`settings.${unitSystem}.hint`)}
+        </Text>
+        <SectionTitle>{t('settings.trucks')}</SectionTitle>
+        <NumberFieldRow fields={[{ path: 'shortLoad', label: t('settings.shortLoad') }]} />
+        <Text variant="caption" color="textMuted">
+          {t('settings.shortLoadHint')}
+        </Text>
+        <SectionTitle>{t('settings.about')}</SectionTitle>
+        <Banner message={t('settings.disclaimer')} />
+      </KeypadFormLayout>
+    </Screen>
+  );
+}
