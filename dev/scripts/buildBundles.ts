@@ -32,7 +32,7 @@ function buildBundle(platform: string): void {
     ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
   ];
-  execFileSync(process.execPath, metroArguments, { stdio: ['ignore', 'ignore', 'inherit'] });
+  execFileSync(process.execPath, metroArguments, { stdio: 'inherit' });
   assertOnlyReleaseModules(sourceMapPath);
 
   const compilerPath = findHermesTool('hermes-compiler/hermesc', 'hermesc');
