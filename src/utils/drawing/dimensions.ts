@@ -3,15 +3,20 @@ import { getEdgeMidpoint, type Edge } from '../geometry/edge';
 import {
   interpolatePoint,
   measureDistanceFt,
-  translatePoint,
   type LineSegment,
   type Point,
 } from '../geometry/point';
 import type { AnnotationLayout, Placement } from './annotationLayout';
-import { getDirection, getRightNormal, rotateDirection } from './directions';
+import {
+  placeDimension,
+  placeOffsetLabel,
+  TICK_WIDTH_PT,
+  type Dimension,
+  type DimensionOffsets,
+} from './dimensionPlacement';
+import { getDirection } from './directions';
 import type { Entity } from './drawing';
 import { placeLabel, type Label } from './labels';
-import { createSegmentBox } from './orientedBox';
 
 export type Side = 'top' | 'right' | 'bottom' | 'left';
 
@@ -20,13 +25,12 @@ export const DIMENSION_MARGIN_PT = 36;
 
 /** From the subject to the center of a dimension's label. */
 const LABEL_OFFSET_PT = 21;
-/** From the subject to a dimension line that is too short to hold its label. */
-const SHORT_LINE_OFFSET_PT = 7;
+/** Label offsets of the first string, and of those stacked outside it when it is full. */
+const STRING_OFFSETS_PT = [LABEL_OFFSET_PT, 49, 77];
+/** From a dimension line that is too short to hold its label to the center of that label. */
+const SHORT_LINE_GAP_PT = 14;
 /** From an edge to the center of a label that has no dimension line. */
 const EDGE_LABEL_OFFSET_PT = 13;
-const TICK_LENGTH_PT = 10;
-const TICK_WIDTH_PT = TICK_LENGTH_PT * Math.SQRT1_2;
-const EXTENSION_GAP_PT = 4;
 /** Shifts of a label along a short dimension line, as fractions of the label's width. */
 const LABEL_SHIFT_RATIOS = [0, -0.25, 0.25, -0.5, 0.5];
 /** An edge shorter than this fraction of its label could be mistaken for its neighbor. */
@@ -34,85 +38,27 @@ const MIN_EDGE_TO_LABEL_RATIO = 0.7;
 /** Positions of a diagonal's label along it, in order of preference. */
 const DIAGONAL_LABEL_RATIOS = [0.5, 0.28, 0.72];
 
-/** The dimension lies to the right of `baseline`, whose ends are in line with those of `measured`. */
-interface Dimension {
-  measured: LineSegment;
-  baseline: LineSegment;
-  label: Label;
-}
-
-function placeDimensionLine(
-  { measured, baseline, label }: Dimension,
-  offsetPt: number,
-  pointsPerFoot: number,
-): Placement {
-  const direction = getDirection(baseline);
-  const normal = getRightNormal(direction);
-  const tickDirection = rotateDirection(direction, Math.PI / 4);
-  const movePoint = (point: Point, along: Point, distancePt: number): Point =>
-    translatePoint(point, along, distancePt / pointsPerFoot);
-
-  const line = {
-    start: movePoint(baseline.start, normal, offsetPt),
-    end: movePoint(baseline.end, normal, offsetPt),
-  };
-  const ticks = [line.start, line.end].map((point) => ({
-    start: movePoint(point, tickDirection, -TICK_LENGTH_PT / 2),
-    end: movePoint(point, tickDirection, TICK_LENGTH_PT / 2),
-  }));
-  const extensionLines = [
-    { start: movePoint(measured.start, normal, EXTENSION_GAP_PT), end: line.start },
-    { start: movePoint(measured.end, normal, EXTENSION_GAP_PT), end: line.end },
-  ];
-  return {
-    entities: [
-      { type: 'lineSet', layer: 'extensionLine', lines: extensionLines },
-      { type: 'lineSet', layer: 'dimension', targetId: label.targetId, lines: [line, ...ticks] },
-    ],
-    boxes: [createSegmentBox(line, TICK_WIDTH_PT / pointsPerFoot)],
-  };
-}
-
-/** Places a label to the right of `anchor` and `shiftPt` ahead of it, facing `direction`. */
-function placeOffsetLabel(
-  label: Label,
-  { anchor, direction }: { anchor: Point; direction: Point },
-  { offsetPt, shiftPt = 0 }: { offsetPt: number; shiftPt?: number },
-  pointsPerFoot: number,
-): Placement {
-  const shifted = translatePoint(anchor, direction, shiftPt / pointsPerFoot);
-  const center = translatePoint(shifted, getRightNormal(direction), offsetPt / pointsPerFoot);
-  return placeLabel(label, center, direction, pointsPerFoot);
-}
-
-function placeDimension(
-  dimension: Dimension,
-  { lineOffsetPt, shiftPt }: { lineOffsetPt: number; shiftPt: number },
-  pointsPerFoot: number,
-): Placement {
-  const { baseline, label } = dimension;
-  const line = placeDimensionLine(dimension, lineOffsetPt, pointsPerFoot);
-  const text = placeOffsetLabel(
-    label,
-    {
-      anchor: interpolatePoint(baseline.start, baseline.end, 0.5),
-      direction: getDirection(baseline),
-    },
-    { offsetPt: LABEL_OFFSET_PT, shiftPt },
-    pointsPerFoot,
-  );
-  return { entities: [...line.entities, ...text.entities], boxes: [...line.boxes, ...text.boxes] };
-}
-
 function canHoldLabel({ start, end }: LineSegment, label: Label, pointsPerFoot: number): boolean {
   return measureDistanceFt(start, end) * pointsPerFoot >= label.boxWidthPt + TICK_WIDTH_PT;
 }
 
 /** The label within the dimension line, or no placement when the line is too short for that. */
 function listInlinePlacements(dimension: Dimension, pointsPerFoot: number): Placement[] {
+  const offsets = { lineOffsetPt: LABEL_OFFSET_PT, labelOffsetPt: LABEL_OFFSET_PT, shiftPt: 0 };
   return canHoldLabel(dimension.baseline, dimension.label, pointsPerFoot)
-    ? [placeDimension(dimension, { lineOffsetPt: LABEL_OFFSET_PT, shiftPt: 0 }, pointsPerFoot)]
+    ? [placeDimension(dimension, offsets, pointsPerFoot)]
     : [];
+}
+
+/** The label outside the dimension line, nearest to the subject first. */
+function listShortLineOffsets(label: Label): DimensionOffsets[] {
+  return STRING_OFFSETS_PT.flatMap((labelOffsetPt) =>
+    LABEL_SHIFT_RATIOS.map((ratio) => ({
+      lineOffsetPt: labelOffsetPt - SHORT_LINE_GAP_PT,
+      labelOffsetPt,
+      shiftPt: ratio * label.boxWidthPt,
+    })),
+  );
 }
 
 function projectOntoSide(point: Point, bounds: Bounds, side: Side): Point {
@@ -146,15 +92,13 @@ export function drawSideDimension(
   if (inlineEntities.length > 0) {
     return inlineEntities;
   }
-  return reserveFirstFit(
-    LABEL_SHIFT_RATIOS.map((ratio) =>
-      placeDimension(
-        dimension,
-        { lineOffsetPt: SHORT_LINE_OFFSET_PT, shiftPt: ratio * label.boxWidthPt },
-        pointsPerFoot,
-      ),
-    ),
-  );
+  for (const offsets of listShortLineOffsets(label)) {
+    const entities = reserveFirstFit([placeDimension(dimension, offsets, pointsPerFoot)]);
+    if (entities.length > 0) {
+      return entities;
+    }
+  }
+  return [];
 }
 
 /**

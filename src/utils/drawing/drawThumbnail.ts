@@ -1,8 +1,14 @@
-import type { Flight, JobElement, PierParams, SlabShape } from '../api/generated/types.gen';
+import type {
+  Flight,
+  FoundationParams,
+  JobElement,
+  PierParams,
+  SlabShape,
+} from '../api/generated/types.gen';
 import { getEdgeBounds } from '../geometry/bounds';
 import { listEdges, type Contour } from '../geometry/contour';
 import { createCircleContour, createRectangleContour } from '../geometry/shapes';
-import { traceTraverse } from '../geometry/traverse';
+import { listWallRuns } from '../geometry/wallPath';
 import { INCHES_PER_FOOT } from '../units/nanometers';
 import type { Drawing } from './drawing';
 import { createUniformMargins, fitFrame, type Frame } from './frame';
@@ -31,6 +37,19 @@ function drawSolids(contours: Contour[], sizePt: number): Drawing {
       { type: 'region', layer: 'concrete', contours },
       ...contours.map((contour) => drawContour(contour, 'outline')),
     ],
+  };
+}
+
+function drawFoundation(params: FoundationParams, sizePt: number): Drawing {
+  const runs = listWallRuns(params);
+  const outline = runs.map((run) => run.start);
+  if (params.isClosed) {
+    return drawSolids([{ outline, arcs: [] }], sizePt);
+  }
+  const contour = { outline: [...outline, ...runs.slice(-1).map((run) => run.end)], arcs: [] };
+  return {
+    frame: fitThumbnailFrame([contour], sizePt),
+    entities: [{ type: 'polyline', layer: 'outline', contour, isClosed: false }],
   };
 }
 
@@ -80,16 +99,8 @@ export function drawElementThumbnail(element: JobElement, sizePt: number): Drawi
         entities: [...entities, ...drawThickenedEdges(element.params, frame.pointsPerFoot)],
       };
     }
-    case 'foundation': {
-      const contour = { outline: traceTraverse(element.params.segments), arcs: [] };
-      const { isClosed } = element.params;
-      return isClosed
-        ? drawSolids([contour], sizePt)
-        : {
-            frame: fitThumbnailFrame([contour], sizePt),
-            entities: [{ type: 'polyline', layer: 'outline', contour, isClosed }],
-          };
-    }
+    case 'foundation':
+      return drawFoundation(element.params, sizePt);
     case 'steps':
       return drawSolids(element.params.flights.slice(0, 1).map(createFlightProfile), sizePt);
     case 'pier':

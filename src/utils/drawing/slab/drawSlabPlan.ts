@@ -19,7 +19,7 @@ export function drawSlabPlan(params: SlabParams, context: DrawingContext): Drawi
     frame,
     entities: [
       drawFill(params),
-      ...drawSlabRebar(params, frame.pointsPerFoot),
+      drawSlabRebar(params, frame.pointsPerFoot),
       ...drawThickenedEdges(params, frame.pointsPerFoot),
       ...edges,
       ...drawCutouts(params.cutouts, 'outline'),

@@ -48,6 +48,10 @@ const SHAPE_MARGINS: Record<SlabShape, Margins> = {
   polygon: ALL_SIDE_MARGINS,
 };
 
+/** Below this height a polygon gives up its dimension lines, and keeps a margin for labels only. */
+const COMPACT_HEIGHT_PT = 170;
+const COMPACT_POLYGON_MARGINS = createUniformMargins(25);
+
 const RECTANGLE_EDGES: DimensionedEdge[] = [
   { edgeIndex: 0, side: 'bottom' },
   { edgeIndex: 3, side: 'left' },
@@ -64,7 +68,9 @@ const L_SHAPE_EDGES: DimensionedEdge[] = [
 ];
 
 export function fitSlabFrame(slab: SlabOutline, viewport: Viewport): Frame {
-  return fitFrame(getContourBounds(slab), viewport, SHAPE_MARGINS[slab.shape]);
+  const isCompactPolygon = slab.shape === 'polygon' && viewport.heightPt < COMPACT_HEIGHT_PT;
+  const margins = isCompactPolygon ? COMPACT_POLYGON_MARGINS : SHAPE_MARGINS[slab.shape];
+  return fitFrame(getContourBounds(slab), viewport, margins);
 }
 
 function createDimensionLabel(

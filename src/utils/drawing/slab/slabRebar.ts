@@ -1,35 +1,33 @@
 import type { SlabParams } from '../../api/generated/types.gen';
-import type { Axis } from '../../geometry/clipping';
-import type { LineSegment } from '../../geometry/point';
-import { layOutSlabGrid } from '../../takeoff/slab/slabGrid';
+import { getCrossAxis, type Axis } from '../../geometry/clipping';
+import { layOutSlabGrid, type GridBar } from '../../takeoff/slab/slabGrid';
 import type { LineSetEntity } from '../drawing';
 
 /** Bars any closer than this would blur into a solid fill. */
 const MIN_BAR_GAP_PT = 3.5;
 
 /**
- * Keeps each row of `bars` that is at least `minGapFt` from the last row kept. `bars` are parallel
- * and in order of their coordinate on `offsetAxis`.
+ * Returns the bars along `axis`, without the rows that are less than `minGapFt` from the last row
+ * kept. The rows of `bars` are in ascending order.
  */
-function thinBars(bars: LineSegment[], offsetAxis: Axis, minGapFt: number): LineSegment[] {
+function thinBars(bars: readonly GridBar[], axis: Axis, minGapFt: number): GridBar[] {
+  const crossAxis = getCrossAxis(axis);
+  const keptBars: GridBar[] = [];
   let keptOffsetFt = -Infinity;
-  return bars.filter(({ start }) => {
-    if (start[offsetAxis] - keptOffsetFt >= minGapFt) {
-      keptOffsetFt = start[offsetAxis];
+  for (const bar of bars) {
+    const offsetFt = bar.start[crossAxis];
+    if (bar.axis === axis && (offsetFt === keptOffsetFt || offsetFt - keptOffsetFt >= minGapFt)) {
+      keptBars.push(bar);
+      keptOffsetFt = offsetFt;
     }
-    return start[offsetAxis] === keptOffsetFt;
-  });
+  }
+  return keptBars;
 }
 
 /** Draws the bars that the takeoff counts, or every nth row where the scale cannot show them all. */
-export function drawSlabRebar(params: SlabParams, pointsPerFoot: number): LineSetEntity[] {
+export function drawSlabRebar(params: SlabParams, pointsPerFoot: number): LineSetEntity {
   const bars = layOutSlabGrid(params);
-  if (bars.length === 0) {
-    return [];
-  }
   const minGapFt = MIN_BAR_GAP_PT / pointsPerFoot;
-  const barsAlongX = bars.filter(({ start, end }) => start.y === end.y);
-  const barsAlongY = bars.filter(({ start, end }) => start.x === end.x);
-  const lines = [...thinBars(barsAlongX, 'y', minGapFt), ...thinBars(barsAlongY, 'x', minGapFt)];
-  return [{ type: 'lineSet', layer: 'rebar', lines }];
+  const lines = [...thinBars(bars, 'x', minGapFt), ...thinBars(bars, 'y', minGapFt)];
+  return { type: 'lineSet', layer: 'rebar', lines };
 }
