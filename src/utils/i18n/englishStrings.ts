@@ -1,5 +1,6 @@
 import { common } from './en/common';
 import { drawing } from './en/drawing';
+import { elementEditor } from './en/elementEditor';
 import { fields } from './en/fields';
 import { jobEditor } from './en/jobEditor';
 import { jobs } from './en/jobs';
@@ -13,6 +14,7 @@ import { units } from './en/units';
 export const englishStrings = {
   common,
   drawing,
+  elementEditor,
   fields,
   jobEditor,
   jobs,

@@ -26,13 +26,17 @@ export interface KeypadForm {
   /** True until the first key after focus, which replaces the field's content. */
   isReplacing: boolean;
   isLastField: boolean;
+  /** True while a required field is empty. */
+  isIncomplete: boolean;
   getVisibleError: (path: string) => FormError | undefined;
   focusField: (path: string) => void;
+  /** Applies to the form as it is on the next render, so it can follow a change of shape. */
+  focusFirstEmptyField: () => void;
   blurField: () => void;
   pressKey: (key: KeypadKey) => void;
   focusNextField: () => void;
-  /** Shows every error, focuses the first invalid field and returns the first error's path. */
-  revealErrors: () => string | undefined;
+  /** Shows every error, and focuses the first invalid field. */
+  revealErrors: () => void;
 }
 
 function getEditableText({ input, value, rule }: FieldState, unitSystem: UnitSystem): string {
@@ -52,6 +56,10 @@ function findNextPath(fields: FormState['fields'], path: string): string | undef
     );
 }
 
+export function findFirstEmptyPath({ errors }: FormState): string | undefined {
+  return Object.keys(errors).find((path) => errors[path]?.code === 'required');
+}
+
 /** Holds the focus of a form of number fields, and applies keypad keys to the focused field. */
 export function useKeypadForm<Form extends object>({
   form,
@@ -64,6 +72,13 @@ export function useKeypadForm<Form extends object>({
   const [requestedPath, setRequestedPath] = useState(initialPath ?? null);
   const [isReplacing, setIsReplacing] = useState(true);
   const [areErrorsRevealed, setAreErrorsRevealed] = useState(false);
+  const [isEmptyFieldRequested, setIsEmptyFieldRequested] = useState(false);
+  const firstEmptyPath = findFirstEmptyPath({ fields, errors });
+  if (isEmptyFieldRequested) {
+    setIsEmptyFieldRequested(false);
+    setRequestedPath(firstEmptyPath ?? null);
+    setIsReplacing(true);
+  }
   const focusedPath = requestedPath !== null && fields[requestedPath] ? requestedPath : null;
   const nextPath = focusedPath === null ? undefined : findNextPath(fields, focusedPath);
 
@@ -110,13 +125,12 @@ export function useKeypadForm<Form extends object>({
     return isBeingTyped || error.code === 'required' ? undefined : error;
   }
 
-  function revealErrors(): string | undefined {
+  function revealErrors(): void {
     const [path] = Object.keys(errors);
-    if (path === undefined) return undefined;
+    if (path === undefined) return;
     haptics.playCue('error');
     setAreErrorsRevealed(true);
     focusField(path);
-    return path;
   }
 
   return {
@@ -125,7 +139,9 @@ export function useKeypadForm<Form extends object>({
     focusedPath,
     isReplacing,
     isLastField: nextPath === undefined,
+    isIncomplete: firstEmptyPath !== undefined,
     getVisibleError,
+    focusFirstEmptyField: () => setIsEmptyFieldRequested(true),
     focusField,
     blurField,
     pressKey,

@@ -37,11 +37,12 @@ export function createEmptySlabForm(shape: SlabShape, unitSystem: UnitSystem): S
     },
     rebar: {
       barSize: defaults.barSize,
+      isEvenGrid: true,
       spacingX: toNominal(defaults.barSpacingXIn),
       spacingY: toNominal(defaults.barSpacingYIn),
     },
     edges: {
-      thickenedScope: 'none',
+      isEveryEdgeThickened: false,
       thickened: [],
       width: toNominal(DEFAULT_THICK_EDGE_SIZE_IN),
       depth: toNominal(DEFAULT_THICK_EDGE_SIZE_IN),
@@ -110,7 +111,8 @@ function createEdgesForm(params: SlabParams, empty: EdgesForm): EdgesForm {
   const [first] = thickEdges;
   if (!first) return { ...empty, unformedEdgeIndexes };
 
-  const thickened = thickEdges.map(({ edgeIndex, widthIn, depthIn }) => ({
+  const sortedEdges = [...thickEdges].sort((a, b) => a.edgeIndex - b.edgeIndex);
+  const thickened = sortedEdges.map(({ edgeIndex, widthIn, depthIn }) => ({
     edgeIndex,
     width: widthIn === first.widthIn ? null : widthIn,
     depth: depthIn === first.depthIn ? null : depthIn,
@@ -118,7 +120,7 @@ function createEdgesForm(params: SlabParams, empty: EdgesForm): EdgesForm {
   const hasSizePerEdge = thickened.some(({ width, depth }) => width !== null || depth !== null);
   const isEveryEdge = thickEdges.length === params.outline.length && !hasSizePerEdge;
   return {
-    thickenedScope: isEveryEdge ? 'all' : 'some',
+    isEveryEdgeThickened: isEveryEdge,
     thickened,
     width: first.widthIn,
     depth: first.depthIn,
@@ -138,7 +140,14 @@ export function createSlabForm(params: SlabParams, unitSystem: UnitSystem): Slab
   const bounds = getContourBounds(params);
   return {
     size: createSizeForm(params, empty.size),
-    rebar: barSize ? { barSize, spacingX: barSpacingXIn, spacingY: barSpacingYIn } : empty.rebar,
+    rebar: barSize
+      ? {
+          barSize,
+          isEvenGrid: barSpacingXIn === barSpacingYIn,
+          spacingX: barSpacingXIn,
+          spacingY: barSpacingYIn,
+        }
+      : empty.rebar,
     edges: createEdgesForm(params, empty.edges),
     cutouts: params.cutouts.map((contour) => createCutoutForm(contour, bounds)),
     base: { gravelDepth: params.gravelDepthIn || null, hasVaporBarrier, hasWireMesh },

@@ -1,6 +1,7 @@
 import type { SlabParams, ThickEdge } from '../../../api/generated/types.gen';
 import { zSlabThicknessIn } from '../../../api/generated/zod.gen';
 import { getContourBounds } from '../../../geometry/bounds';
+import type { Contour } from '../../../geometry/contour';
 import { DEFAULT_SLAB_PARAMS } from '../../defaults';
 import type { IssuePath } from '../../validation/validationIssue';
 import {
@@ -11,6 +12,7 @@ import {
   type FieldRule,
 } from '../fieldRules';
 import type { FormReader } from '../formReader';
+import { listThickenedEntries } from './markEdges';
 import { readCutout } from './readCutout';
 import { readOutline } from './readOutline';
 import type { EdgesForm, SlabForm } from './slabForm';
@@ -20,15 +22,12 @@ export const OUTLINE_PATH = 'size.outline';
 
 const THICKNESS: FieldRule = { kind: 'sectionLength', range: zSlabThicknessIn };
 
-function readThickEdges(reader: FormReader, edges: EdgesForm, edgeCount: number): ThickEdge[] {
-  if (edges.thickenedScope === 'none') return [];
+function readThickEdges(reader: FormReader, edges: EdgesForm, contour: Contour): ThickEdge[] {
+  const entries = listThickenedEntries(edges, contour);
+  if (entries.length === 0) return [];
   const widthIn = reader.readField('edges.width', SECTION_SIZE);
   const depthIn = reader.readField('edges.depth', SECTION_SIZE);
-  if (edges.thickenedScope === 'all') {
-    return Array.from({ length: edgeCount }, (_, edgeIndex) => ({ edgeIndex, widthIn, depthIn }));
-  }
-  return edges.thickened.flatMap(({ edgeIndex }, index) => {
-    if (edgeIndex >= edgeCount) return [];
+  return entries.map(({ edgeIndex }, index) => {
     if (!edges.hasSizePerEdge) return { edgeIndex, widthIn, depthIn };
     return {
       edgeIndex,
@@ -36,6 +35,19 @@ function readThickEdges(reader: FormReader, edges: EdgesForm, edgeCount: number)
       depthIn: reader.readOptionalField(`edges.thickened.${index}.depth`, SECTION_SIZE) ?? depthIn,
     };
   });
+}
+
+function readGrid(
+  reader: FormReader,
+  { barSize, isEvenGrid }: SlabForm['rebar'],
+): Pick<SlabParams, 'barSize' | 'barSpacingXIn' | 'barSpacingYIn'> {
+  if (barSize === null) {
+    const { barSpacingXIn, barSpacingYIn } = DEFAULT_SLAB_PARAMS;
+    return { barSize, barSpacingXIn, barSpacingYIn };
+  }
+  const barSpacingXIn = reader.readField('rebar.spacingX', SPACING);
+  const barSpacingYIn = isEvenGrid ? barSpacingXIn : reader.readField('rebar.spacingY', SPACING);
+  return { barSize, barSpacingXIn, barSpacingYIn };
 }
 
 /**
@@ -47,21 +59,20 @@ export function readSlabForm(reader: FormReader, form: SlabForm): SlabParams {
   const contour = readOutline(reader, size);
   const edgeCount = contour.outline.length;
   const bounds = getContourBounds(contour);
-  const hasGrid = rebar.barSize !== null;
-  const hasThickEdges = edges.thickenedScope !== 'none';
-  const defaults = DEFAULT_SLAB_PARAMS;
+  const thicknessIn = reader.readField('size.thickness', THICKNESS);
+  const grid = readGrid(reader, rebar);
+  const thickEdges = readThickEdges(reader, edges, contour);
+  const hasThickEdges = thickEdges.length > 0;
 
   return {
     shape: size.shape,
     ...contour,
-    thicknessIn: reader.readField('size.thickness', THICKNESS),
-    barSize: rebar.barSize,
-    barSpacingXIn: hasGrid ? reader.readField('rebar.spacingX', SPACING) : defaults.barSpacingXIn,
-    barSpacingYIn: hasGrid ? reader.readField('rebar.spacingY', SPACING) : defaults.barSpacingYIn,
-    thickEdges: readThickEdges(reader, edges, edgeCount),
+    thicknessIn,
+    ...grid,
+    thickEdges,
     edgeBarCount: hasThickEdges
       ? reader.readField('edges.barCount', BAR_COUNT)
-      : defaults.edgeBarCount,
+      : DEFAULT_SLAB_PARAMS.edgeBarCount,
     hasSlopedEdges: hasThickEdges && edges.hasSlopedEdges,
     boltSpacingIn:
       hasThickEdges && edges.hasBolts ? reader.readField('edges.boltSpacing', SPACING) : null,
@@ -79,9 +90,6 @@ export function readSlabForm(reader: FormReader, form: SlabForm): SlabParams {
 export function getSlabErrorPath({ edges }: SlabForm, [key, index]: IssuePath): string {
   if (key === 'cutouts') return `cutouts.${index ?? 0}`;
   if (key !== 'thickEdges') return OUTLINE_PATH;
-  const hasOwnDepth =
-    edges.thickenedScope === 'some' &&
-    edges.hasSizePerEdge &&
-    edges.thickened[Number(index)]?.depth !== null;
+  const hasOwnDepth = edges.hasSizePerEdge && edges.thickened[Number(index)]?.depth !== null;
   return hasOwnDepth ? `edges.thickened.${index}.depth` : 'edges.depth';
 }

@@ -21,8 +21,8 @@ const sizeFormSchema = z.object({
 });
 
 const edgesFormSchema = z.object({
-  /** `all` follows the outline as sides are added, and `some` uses `thickened`. */
-  thickenedScope: z.enum(['none', 'all', 'some']),
+  /** Follows the outline as its shape changes. While it is set, `thickened` is not read. */
+  isEveryEdgeThickened: z.boolean(),
   /** With `hasSizePerEdge`, an entry's `width` and `depth` override the common ones. */
   thickened: z.array(z.object({ edgeIndex: z.number(), width: input, depth: input })),
   width: input,
@@ -52,7 +52,13 @@ const cutoutFormSchema = z.discriminatedUnion('shape', [
 /** Each top-level key is a section of the slab editor. */
 export const slabFormSchema = z.object({
   size: sizeFormSchema,
-  rebar: z.object({ barSize: zBarSize.nullable(), spacingX: input, spacingY: input }),
+  rebar: z.object({
+    barSize: zBarSize.nullable(),
+    /** While it is set, `spacingX` applies both ways. */
+    isEvenGrid: z.boolean(),
+    spacingX: input,
+    spacingY: input,
+  }),
   edges: edgesFormSchema,
   cutouts: z.array(cutoutFormSchema),
   base: z.object({ gravelDepth: input, hasVaporBarrier: z.boolean(), hasWireMesh: z.boolean() }),

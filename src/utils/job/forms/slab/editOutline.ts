@@ -1,9 +1,10 @@
 import type { SlabShape } from '../../../api/generated/types.gen';
 import { createFormReader } from '../formReader';
 import { EMPTY_LEG } from '../legForm';
+import { insertAt, removeAt } from '../lists';
 import { createPolygonFields } from './polygonEntry';
 import { readOutline } from './readOutline';
-import type { EdgesForm, SizeForm, SlabForm } from './slabForm';
+import type { SizeForm, SlabForm } from './slabForm';
 
 /** Returns `size` with its outline copied into both polygon lists, if that outline is complete. */
 function copyOutlineToPolygon(size: SizeForm): SizeForm {
@@ -56,8 +57,8 @@ export function insertPoint(form: SlabForm, index: number): SlabForm {
   const { pointEntry, sides, corners } = next.size;
   const list =
     pointEntry === 'sides'
-      ? { sides: [...sides.slice(0, index), EMPTY_LEG, ...sides.slice(index)] }
-      : { corners: [...corners.slice(0, index), { x: null, y: null }, ...corners.slice(index)] };
+      ? { sides: insertAt(sides, index, EMPTY_LEG) }
+      : { corners: insertAt(corners, index, { x: null, y: null }) };
   return { ...next, size: { ...next.size, ...list } };
 }
 
@@ -70,22 +71,7 @@ export function removePoint(form: SlabForm, index: number): SlabForm {
   const { pointEntry, sides, corners } = next.size;
   const list =
     pointEntry === 'sides'
-      ? { sides: sides.filter((_, sideIndex) => sideIndex !== index) }
-      : { corners: corners.filter((_, cornerIndex) => cornerIndex !== index) };
+      ? { sides: removeAt(sides, index) }
+      : { corners: removeAt(corners, index) };
   return { ...next, size: { ...next.size, ...list } };
-}
-
-export function toggleThickenedEdge(edges: EdgesForm, edgeIndex: number): EdgesForm {
-  const others = edges.thickened.filter((entry) => entry.edgeIndex !== edgeIndex);
-  const thickened =
-    others.length < edges.thickened.length
-      ? others
-      : [...others, { edgeIndex, width: null, depth: null }];
-  return { ...edges, thickened: thickened.sort((a, b) => a.edgeIndex - b.edgeIndex) };
-}
-
-export function toggleUnformedEdge(edges: EdgesForm, edgeIndex: number): EdgesForm {
-  const others = edges.unformedEdgeIndexes.filter((index) => index !== edgeIndex);
-  const isRemoved = others.length < edges.unformedEdgeIndexes.length;
-  return { ...edges, unformedEdgeIndexes: isRemoved ? others : [...others, edgeIndex] };
 }

@@ -1,0 +1,86 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
+import { upsertElement } from '../../../utils/job/upsertElement';
+import { validateJobLimits } from '../../../utils/takeoff/validateJobLimits';
+import { KeypadFormLayout } from '../../shared/form/KeypadFormLayout';
+import type { KeypadForm } from '../../shared/form/useKeypadForm';
+import { useServices } from '../../shared/ServicesContext';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useFormatter } from '../../ui/FormatterContext';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Column } from '../../ui/Stack';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import type { EditorActions } from './editorProps';
+import { OrderBar } from './OrderBar';
+
+interface EditorFrameProps {
+  title: string;
+  job: Job;
+  /** Null while the form has an error. */
+  element: JobElement | null;
+  actions: EditorActions;
+  keypadForm: KeypadForm;
+  renderDrawing: (height: number) => ReactNode;
+  children: ReactNode;
+}
+
+/** What every element editor shares: the header with Done, the drawing, the order and the keypad. */
+export function EditorFrame({
+  title,
+  job,
+  element,
+  actions,
+  keypadForm,
+  renderDrawing,
+  children,
+}: EditorFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatter();
+  const { haptics } = useServices();
+  const [refusal, setRefusal] = useState<{ element: JobElement; message: string } | null>(null);
+
+  function commitElement(): void {
+    if (!element) {
+      keypadForm.revealErrors();
+      return;
+    }
+    const [issue] = validateJobLimits(upsertElement(job, element));
+    if (!issue) {
+      actions.onCommit(element);
+      return;
+    }
+    haptics.playCue('limit');
+    const message = t(`elementEditor.${issue.code}`, { limit: formatCount(issue.limit) });
+    setRefusal({ element, message });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={actions.onBack}>
+        <Button variant="text" label={t('common.done')} onPress={commitElement} />
+      </ScreenHeader>
+      {refusal?.element === element && (
+        <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 }}>
+          <Banner tone="error" message={refusal.message} />
+        </Column>
+      )}
+      <KeypadFormLayout
+        keypadForm={keypadForm}
+        renderDrawing={renderDrawing}
+        renderFooter={(bottomInset) => (
+          <OrderBar
+            job={job}
+            element={element}
+            isIncomplete={keypadForm.isIncomplete}
+            bottomInset={bottomInset}
+          />
+        )}
+      >
+        {children}
+      </KeypadFormLayout>
+    </Screen>
+  );
+}
