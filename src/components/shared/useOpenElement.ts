@@ -5,7 +5,6 @@ import { elementDraftChanged } from '../../state/editor/editorSlice';
 import { useAppStore } from '../../state/hooks';
 import { selectJob } from '../../state/jobs/jobSelectors';
 import { selectUnitSystem } from '../../state/settings/settingsSlice';
-import { selectUnitSystem } from '../../state/settings/settingsSlice';
 import { createDraftFromElement } from '../../utils/job/forms/elementDraft';
 import type { RootNavigation } from '../navigation/routes';
 
