@@ -26,8 +26,3 @@ export function listEdges({ outline, arcs }: Contour): Edge[] {
     return createEdge(start, end, bulges.get(edgeIndex));
   });
 }
-
-/** The outline's edges, followed by those of each cutout. */
-export function listRegionEdges(region: Region): Edge[] {
-  return [region, ...region.cutouts].flatMap(listEdges);
-}
