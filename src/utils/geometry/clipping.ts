@@ -68,8 +68,7 @@ function listSpans(edge: Edge, axis: Axis): MonotonicSpan[] {
 
 /** Even-odd rule: sorted crossings alternate between entering and leaving the boundary. */
 function listIntervals(spans: MonotonicSpan[], offsetNm: number): Interval[] {
-  const crossingsNm = spans.map((span) => span.getCrossingNm(offsetNm));
-  crossingsNm.sort((first, second) => first - second);
+  const crossingsNm = new Float64Array(spans.map((span) => span.getCrossingNm(offsetNm))).sort();
   const intervals: Interval[] = [];
   for (let index = 1; index < crossingsNm.length; index += 2) {
     intervals.push({ startNm: crossingsNm[index - 1] ?? 0, endNm: crossingsNm[index] ?? 0 });

@@ -62,7 +62,7 @@ function listDirectedLegs(segments: readonly WallSegment[]): DirectedLeg[] {
   let headingDeg = 0;
   for (const segment of segments) {
     for (const leg of expandPops(segment, headingDeg)) {
-      const previous = legs.at(-1);
+      const previous = legs[legs.length - 1];
       if (previous && areHeadingsEqual(previous.headingDeg, leg.headingDeg)) {
         previous.lengthNm += leg.lengthNm;
       } else {
@@ -96,7 +96,7 @@ export function listWallRuns({ segments, isClosed }: WallPath): WallRun[] {
   const legs = listDirectedLegs(segments);
   const runs = traceRuns(legs);
   const firstRun = runs[0];
-  const lastRun = runs.at(-1);
+  const lastRun = runs[runs.length - 1];
   if (!isClosed || !firstRun || !lastRun || firstRun === lastRun) {
     return runs;
   }
@@ -104,7 +104,7 @@ export function listWallRuns({ segments, isClosed }: WallPath): WallRun[] {
   const { start } = lastRun;
   const closingLengthNm = convertFeetToNm(measureDistanceFt(start, ORIGIN));
   const middleRuns = runs.slice(1, -1);
-  if (areHeadingsEqual(legs.at(-1)?.headingDeg ?? 0, 0)) {
+  if (areHeadingsEqual(legs[legs.length - 1]?.headingDeg ?? 0, 0)) {
     const lengthNm = closingLengthNm + firstRun.lengthNm;
     return [{ start, end: firstRun.end, lengthNm }, ...middleRuns];
   }
@@ -113,5 +113,7 @@ export function listWallRuns({ segments, isClosed }: WallPath): WallRun[] {
 
 /** The distance from the end of the last segment to the start of the first. */
 export function measureClosingGapNm(segments: readonly TraverseLeg[]): number {
-  return convertFeetToNm(measureDistanceFt(traceTraverse(segments).at(-1) ?? ORIGIN, ORIGIN));
+  return convertFeetToNm(
+    measureDistanceFt(traceTraverse(segments)[segments.length] ?? ORIGIN, ORIGIN),
+  );
 }

@@ -15,7 +15,7 @@ function convertSchemaIssue(issue: z.core.$ZodIssue): ValidationIssue {
   if (issue.origin !== 'array') {
     return { code: 'tooSmall', path, limit, isInclusive: issue.inclusive === true };
   }
-  return path.at(-1) === 'outline'
+  return path[path.length - 1] === 'outline'
     ? { code: 'tooFewPoints', path }
     : { code: 'tooFewEntries', path, limit };
 }

@@ -46,6 +46,6 @@ export function splitIntoEvenLoads(
 
 /** Whether the last of `loads` is under the supplier's short-load size, `shortLoadYd`. */
 export function hasShortLoad(loads: readonly LoadGroup[], shortLoadYd: number): boolean {
-  const lastGroup = loads.at(-1);
+  const lastGroup = loads[loads.length - 1];
   return lastGroup !== undefined && lastGroup.loadYd < shortLoadYd;
 }
