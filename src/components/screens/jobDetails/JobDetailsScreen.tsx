@@ -44,7 +44,11 @@ function JobDetailsForm({ job, initialField, onClose }: JobDetailsFormProps): Re
         <Button variant="text" label={t('common.done')} onPress={handleDone} />
       </ScreenHeader>
       <KeypadFormLayout keypadForm={numberForm}>
-        <JobTextField job={job} fieldName="name" selectTextOnFocus />
+        <JobTextField
+          job={job}
+          fieldName="name"
+          selectTextOnFocus={job.name === t('jobs.defaultName')}
+        />
         <JobTextField job={job} fieldName="customerName" autoCapitalize="words" />
         <JobTextField job={job} fieldName="address" autoCapitalize="words" />
         <SectionTitle>{t('jobEditor.details.concrete')}</SectionTitle>

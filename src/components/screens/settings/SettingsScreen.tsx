@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import {
@@ -32,6 +33,11 @@ export function SettingsScreen(): ReactElement {
     fields: [{ path: 'shortLoad', rule: SHORT_LOAD, value: shortLoadYd }],
     onChange: ({ value }) => dispatch(shortLoadChanged(value ?? shortLoadYd)),
   });
+
+  const { blurField } = numberForm;
+
+  // A tab stays mounted, and an open keypad would take Android's back button from the other tabs.
+  useFocusEffect(useCallback(() => blurField, [blurField]));
 
   function changeUnitSystem(nextUnitSystem: UnitSystem): void {
     numberForm.resetFields(['shortLoad']);

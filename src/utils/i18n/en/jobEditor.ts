@@ -56,7 +56,7 @@ export const jobEditor = {
     waste: 'Waste',
     truck: 'Truck size',
     strengthNote: 'Mix and strength',
-    strengthNoteExample: '3,500 psi, air, fiber',
+    strengthNoteExample: 'Example: 3,500 psi, air',
     rebar: 'Rebar',
     gradeGroup: 'Rebar grade',
     grade: 'Grade {{grade}}',
