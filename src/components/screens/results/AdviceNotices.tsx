@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobElement } from '../../../utils/api/generated/types.gen';
 import { listElementAdvice } from '../../../utils/takeoff/advice';
+import { describeAdvice } from '../../../utils/takeoff/describeAdvice';
 import { Banner } from '../../ui/Banner';
 import { useFormatter } from '../../ui/FormatterContext';
 
@@ -12,7 +13,7 @@ interface AdviceNoticesProps {
 
 export function AdviceNotices({ elements, onElementPress }: AdviceNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatSectionLength } = useFormatter();
+  const formatter = useFormatter();
 
   return (
     <>
@@ -21,9 +22,9 @@ export function AdviceNotices({ elements, onElementPress }: AdviceNoticesProps):
           <Banner
             key={[element.id, ...advice.path].join('.')}
             tone="warning"
-            message={t(`results.advice.${advice.code}`, {
-              name: element.name,
-              limit: 'limitIn' in advice ? formatSectionLength(advice.limitIn) : '',
+            message={t('results.labeledValue', {
+              label: element.name,
+              value: describeAdvice(advice, t, formatter),
             })}
             actions={[
               {

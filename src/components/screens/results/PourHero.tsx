@@ -63,7 +63,13 @@ export function PourHero({
       <Touchable
         label={t('results.order.changeWaste', { working })}
         onPress={onWastePress}
-        style={{ flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: -10 }}
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 8,
+          marginTop: -10,
+          paddingVertical: 10,
+        }}
       >
         <Text variant="caption" color="canvasMuted">
           {working}
