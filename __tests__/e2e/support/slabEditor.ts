@@ -19,3 +19,7 @@ export async function enterSides(page: Page, lengthsFt: number[]) {
 export async function openSection(page: Page, title: string) {
   await tapButton(page, new RegExp(`^${title},`));
 }
+
+export function getOrderBar(page: Page) {
+  return page.getByRole('status').filter({ hasText: /yd³|m³/ });
+}

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 const Chip = styled(Touchable)<{ $isChecked: boolean }>`
   flex-direction: row;
   flex-grow: 1;
+  min-width: 30%;
   align-items: center;
   justify-content: center;
   gap: 4px;

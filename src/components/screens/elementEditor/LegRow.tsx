@@ -18,8 +18,8 @@ interface LegRowProps {
   index: number;
   name: string;
   turn: LegForm['turn'];
-  /** False for the last leg. */
-  hasTurn: boolean;
+  /** Given for the last leg, where it takes the turn's position and stays in view above the keypad. */
+  addButton?: ReactElement;
   actions: readonly SheetAction[];
   onTurnChange: (turn: LegForm['turn']) => void;
 }
@@ -30,7 +30,7 @@ export function LegRow({
   index,
   name,
   turn,
-  hasTurn,
+  addButton,
   actions,
   onTurnChange,
 }: LegRowProps): ReactElement {
@@ -47,7 +47,7 @@ export function LegRow({
   return (
     <EntryRow index={index} name={name} fields={[lengthField, angleField]} actions={actions}>
       <NumberField {...lengthField} />
-      {hasTurn && (
+      {addButton ?? (
         <Touchable
           label={t(`elementEditor.turnDirection.${turn}`, { name })}
           onPress={() => onTurnChange(turn === 'left' ? 'right' : 'left')}

@@ -69,6 +69,15 @@ export function PolygonFields({ form, params, onChange }: SectionProps): ReactEl
       : t('slabEditor.outlineCloses');
   }
 
+  const addButton = (
+    <Button
+      label={t(pointEntry === 'sides' ? 'slabEditor.addSide' : 'slabEditor.addCorner')}
+      icon={Plus}
+      isDisabled={!canAdd}
+      onPress={() => addPoint(pointCount)}
+    />
+  );
+
   return (
     <>
       <SegmentedControl
@@ -90,7 +99,7 @@ export function PolygonFields({ form, params, onChange }: SectionProps): ReactEl
               index={index}
               name={t('slabEditor.side', { number: index + 1 })}
               turn={side.turn}
-              hasTurn={index < pointCount - 1}
+              addButton={index === pointCount - 1 ? addButton : undefined}
               actions={listActions(index)}
               onTurnChange={(turn) => {
                 const sides = replaceAt(size.sides, index, { ...side, turn });
@@ -101,12 +110,7 @@ export function PolygonFields({ form, params, onChange }: SectionProps): ReactEl
         : size.corners.map((_, index) => (
             <CornerRow key={index} index={index} actions={listActions(index)} />
           ))}
-      <Button
-        label={t(pointEntry === 'sides' ? 'slabEditor.addSide' : 'slabEditor.addCorner')}
-        icon={Plus}
-        isDisabled={!canAdd}
-        onPress={() => addPoint(pointCount)}
-      />
+      {pointEntry === 'corners' && addButton}
       <Banner message={describeClosing()} />
     </>
   );

@@ -13,8 +13,8 @@ import { useScrollIntoView } from './useScrollIntoView';
 
 const MIN_DRAWING_HEIGHT = 130;
 const MAX_DRAWING_HEIGHT = 240;
-/** Room for a segmented control and one row of fields, at the default text size. */
-const MIN_FIELDS_HEIGHT = 146;
+/** Room for two rows of fields, at the default text size. */
+const MIN_FIELDS_HEIGHT = 156;
 
 interface KeypadFormLayoutProps {
   keypadForm: KeypadForm;
