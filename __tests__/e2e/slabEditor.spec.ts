@@ -10,7 +10,7 @@ function getField(page: Page, name: string) {
 /** The ratios are fractions of the drawing's width and height, from its top left corner. */
 async function tapDrawing(page: Page, xRatio: number, yRatio: number) {
   const area = page.getByTestId('drawing-touch-area');
-  const { width, height } = (await area.boundingBox())!;
+  const { width, height } = await area.evaluate((node) => node.getBoundingClientRect());
   await area.tap({ position: { x: width * xRatio, y: height * yRatio } });
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Keypad } from '../../ui/keypad/Keypad';
@@ -52,7 +52,7 @@ export function KeypadFormLayout({
   );
 
   useEffect(() => {
-    if (!isKeypadOpen) return undefined;
+    if (!isKeypadOpen || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       blurField();
       return true;

@@ -59,7 +59,7 @@ function readLShape(reader: FormReader): Point[] {
 /** Drops a last point that is within 1 in of the first: the user has closed the outline. */
 function dropClosingPoint(points: Point[]): Point[] {
   const [first] = points;
-  const last = points.at(-1);
+  const last = points[points.length - 1];
   if (!first || !last || points.length < 4) return points;
   const isClosed = convertFeetToNm(measureDistanceFt(first, last)) <= NM_PER_INCH;
   return isClosed ? points.slice(0, -1) : points;
