@@ -10,14 +10,15 @@ import { Touchable } from '../ui/Touchable';
 import { useScaledWindowWidth } from '../ui/useTextScale';
 
 const SLAB_SHAPES: readonly SlabShape[] = ['rectangle', 'lShape', 'circle', 'polygon'];
-const COMPACT_WINDOW_WIDTH = 340;
+/** Below this scaled width, a label beside its thumbnail would wrap. */
+const COMPACT_WINDOW_WIDTH = 350;
 
-const Tile = styled(Touchable)`
-  flex-direction: row;
+const Tile = styled(Touchable)<{ $isCompact: boolean }>`
+  flex-direction: ${({ $isCompact }) => ($isCompact ? 'column' : 'row')};
   flex-grow: 1;
   flex-basis: 40%;
   align-items: center;
-  gap: 10px;
+  gap: ${({ $isCompact }) => ($isCompact ? 4 : 10)}px;
   padding: 10px;
   border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: ${CORNER_RADIUS}px;
@@ -31,12 +32,17 @@ export function ElementShortcuts({
   onSelect: (shape: SlabShape) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const thumbnailSize = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH ? 40 : 48;
+  const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   return (
     <Row isWrapping gap={10} align="stretch">
       {SLAB_SHAPES.map((shape) => (
-        <Tile key={shape} label={t(`jobs.shortcuts.${shape}`)} onPress={() => onSelect(shape)}>
-          <ShapeThumbnail shape={shape} size={thumbnailSize} />
+        <Tile
+          key={shape}
+          $isCompact={isCompact}
+          label={t(`jobs.shortcuts.${shape}`)}
+          onPress={() => onSelect(shape)}
+        >
+          <ShapeThumbnail shape={shape} size={isCompact ? 40 : 48} />
           <Text variant="title">{t(`jobs.shortcuts.${shape}`)}</Text>
         </Tile>
       ))}

@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
-      <KeypadFormLayout keypadForm={numberForm} hasBottomInset={false}>
+      <KeypadFormLayout keypadForm={numberForm}>
         <SectionTitle>{t('settings.units')}</SectionTitle>
         <SegmentedControl
           label={t('settings.units')}
