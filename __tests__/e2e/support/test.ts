@@ -12,6 +12,11 @@ const PREVIEW_ONLY_WARNINGS = [
   '`useNativeDriver` is not supported',
 ];
 
+/** Redux Toolkit logs this when its development-only checks exceed 32 ms, which depends on CPU load. */
+const SLOW_CHECK_WARNING = 'InvariantMiddleware took';
+
+const IGNORED_WARNINGS = [...PREVIEW_ONLY_WARNINGS, SLOW_CHECK_WARNING];
+
 /** Playwright's `test`, with a phone's safe areas. A page error or console warning fails it. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -19,7 +24,7 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => problems.push(error.stack || error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'error' || message.type() === 'warning';
-      if (isProblem && !PREVIEW_ONLY_WARNINGS.some((text) => message.text().includes(text))) {
+      if (isProblem && !IGNORED_WARNINGS.some((text) => message.text().includes(text))) {
         problems.push(message.text());
       }
     });
