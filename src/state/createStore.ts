@@ -7,7 +7,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
 import type { KeyValueStorage } from '../utils/platform/services';
 import { editorSlice } from './editor/editorSlice';
 import { jobsSlice } from './jobs/jobsSlice';
@@ -89,7 +89,9 @@ export function createStore(
     preloadedState: storedSlices,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+        // Both checks walk the whole state on every key in a debug build. Immer freezes the state.
+        immutableCheck: false,
+        serializableCheck: false,
       }).concat(writeMiddleware),
   });
   const persistor = persistStore(store);

@@ -15,7 +15,7 @@ import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
-import { describeElement } from './describeElement';
+import { describeElement } from '../../shared/describeElement';
 import { ElementMenu } from './ElementMenu';
 import { UnfinishedBar } from './UnfinishedBar';
 

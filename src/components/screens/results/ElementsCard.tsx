@@ -6,7 +6,7 @@ import { ElementThumbnail } from '../../drawing/ElementThumbnail';
 import { ROW_THUMBNAIL_SIZE, TakeoffRow } from '../../shared/TakeoffRow';
 import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
-import { describeElement } from '../jobEditor/describeElement';
+import { describeElement } from '../../shared/describeElement';
 import { QuantityRow } from './QuantityRow';
 
 interface ElementsCardProps {

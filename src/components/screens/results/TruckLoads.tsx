@@ -3,6 +3,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
+import { hasShortLoad } from '../../../utils/takeoff/order/loads';
 import type { LoadGroup, PourOrder } from '../../../utils/takeoff/takeoff';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Icon } from '../../ui/Icon';
@@ -51,10 +52,10 @@ export function TruckLoads({
 
   const capacity = formatTruckCapacity(truckCapacityYd);
   const isSingleTruck = pour.truckCount === 1;
-  const hasShortLoad = pour.loads.some(({ loadYd }) => loadYd < shortLoadYd);
+  const isShort = hasShortLoad(pour.loads, shortLoadYd);
   const currentLoads = formatLoads(pour.loads);
   const otherLoads = formatLoads(pour.isSplitEvenly ? pour.fullLoads : pour.evenLoads);
-  const isSplitOffered = (hasShortLoad || pour.isSplitEvenly) && otherLoads !== currentLoads;
+  const isSplitOffered = (isShort || pour.isSplitEvenly) && otherLoads !== currentLoads;
   const splitLabel = t(
     pour.isSplitEvenly ? 'results.loads.fillTrucks' : 'results.loads.splitEvenly',
     { loads: otherLoads },
@@ -74,7 +75,7 @@ export function TruckLoads({
             : t('results.loads.split', { loads: currentLoads, unit: capacity.unit })}
         </Text>
       </Row>
-      {hasShortLoad && (
+      {isShort && (
         <Row gap={8}>
           <Icon glyph={TriangleAlert} color="rebar" size={16} />
           <Text variant="captionStrong" color="rebar">

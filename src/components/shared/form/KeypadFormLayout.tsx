@@ -22,8 +22,6 @@ interface KeypadFormLayoutProps {
   renderDrawing?: (height: number) => ReactNode;
   /** Rendered directly above the keypad. It pads the home bar itself by `bottomInset`. */
   renderFooter?: (bottomInset: number) => ReactNode;
-  /** False above a tab bar. */
-  hasBottomInset?: boolean;
   children: ReactNode;
 }
 
@@ -32,7 +30,6 @@ export function KeypadFormLayout({
   keypadForm,
   renderDrawing,
   renderFooter,
-  hasBottomInset = true,
   children,
 }: KeypadFormLayoutProps): ReactElement {
   const { fields, focusedPath, blurField } = keypadForm;
@@ -44,7 +41,7 @@ export function KeypadFormLayout({
 
   const focusedField = focusedPath === null ? undefined : fields[focusedPath];
   const isKeypadOpen = focusedField !== undefined;
-  const bottomInset = hasBottomInset && !isKeypadOpen ? bottom : 0;
+  const bottomInset = isKeypadOpen ? 0 : bottom;
   const freeHeight = bodyHeight - MIN_FIELDS_HEIGHT * useTextScale();
   const isDrawingPinned = freeHeight >= MIN_DRAWING_HEIGHT;
   const drawing = renderDrawing?.(

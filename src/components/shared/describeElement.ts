@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { JobElement } from '../../../utils/api/generated/types.gen';
-import { getContourBounds } from '../../../utils/geometry/bounds';
-import type { Formatter } from '../../../utils/i18n/createFormatter';
-import type { ElementOrder } from '../../../utils/takeoff/takeoff';
+import type { JobElement } from '../../utils/api/generated/types.gen';
+import { getContourBounds } from '../../utils/geometry/bounds';
+import type { Formatter } from '../../utils/i18n/createFormatter';
+import type { ElementOrder } from '../../utils/takeoff/takeoff';
 
 /** Returns the one-line size of a slab, such as 24' × 24' × 4". Other types have none. */
 export function describeElement(
