@@ -8,6 +8,7 @@ import { setFieldInput } from '../../../../src/utils/job/forms/fieldPath';
 import { readSlabDraft } from '../../../../src/utils/job/forms/readDraft';
 import { createEmptySlabForm } from '../../../../src/utils/job/forms/slab/createSlabForm';
 import {
+  changePointEntry,
   changeShape,
   insertPoint,
   removePoint,
@@ -93,6 +94,16 @@ describe('reading a slab form', () => {
     expect(params.cutouts[0]?.outline[0]).toEqual({ x: 10, y: 8 });
   });
 
+  it('previews no cutout while the outline has no corner', () => {
+    const form = setFieldInput(
+      changePointEntry(createForm('polygon'), 'corners'),
+      'size.corners.0.x',
+      null,
+    );
+    const cutout = { shape: 'circle', diameter: 2, left: 1, bottom: 1 } as const;
+    expect(readForm({ ...form, cutouts: [cutout] }).params.cutouts).toEqual([]);
+  });
+
   it('reports a cutout past the edge at that cutout', () => {
     const cutout = { shape: 'circle', diameter: 10, left: 25, bottom: null } as const;
     const { errors } = readForm({ ...createRectangleForm(), cutouts: [cutout] });
@@ -127,6 +138,27 @@ describe('sides by length and turn', () => {
     expect(errors['size.outline']?.code).toBe('selfIntersection');
   });
 
+  it('keeps partly typed sides across a switch to corners and back', () => {
+    const polygon = insertPoint(changeShape(createRectangleForm(), 'polygon'), 3);
+    const form = typeFields(polygon, { 'size.sides.2.length': '12' });
+    const { sides } = changePointEntry(changePointEntry(form, 'corners'), 'sides').size;
+    expect(sides.map(({ length }) => length)).toEqual([
+      30,
+      20,
+      { text: '12', unitSystem: 'imperial' },
+      null,
+    ]);
+  });
+
+  it('converts to corners', () => {
+    const { corners } = changePointEntry(createSidesForm([30, 20]), 'corners').size;
+    expect(corners).toEqual([
+      { x: 0, y: 0 },
+      { x: 30, y: 0 },
+      { x: 30, y: 20 },
+    ]);
+  });
+
   it('starts from the rectangle that was entered', () => {
     const { sides } = changeShape(createRectangleForm(), 'polygon').size;
     expect(sides.map(({ length }) => length)).toEqual([30, 20, 30]);
@@ -142,6 +174,22 @@ describe('edge marks', () => {
   it('go with their side when it is removed', () => {
     const form = removePoint(thickenEdge(createSidesForm([30, 20, 30]), 1), 1);
     expect(form.edges.thickened).toEqual([]);
+  });
+
+  it('stay on a thickened closing side when its length is typed', () => {
+    const form = insertPoint(thickenEdge(createSidesForm([30, 20, 30]), 3), 3);
+    const { params } = readForm(typeFields(form, { 'size.sides.3.length': '20' }));
+    expect(params.thickEdges).toMatchObject([{ edgeIndex: 3 }]);
+  });
+
+  it('stay on the top and left sides when a rectangle becomes an L', () => {
+    const form = changeShape(thickenEdge(thickenEdge(createRectangleForm(), 2), 3), 'lShape');
+    expect(form.edges.thickened).toMatchObject([{ edgeIndex: 4 }, { edgeIndex: 5 }]);
+  });
+
+  it('stay on the left side when an L becomes a rectangle', () => {
+    const form = changeShape(thickenEdge(createForm('lShape'), 5), 'rectangle');
+    expect(form.edges.thickened).toMatchObject([{ edgeIndex: 3 }]);
   });
 
   it('cover all six edges when a slab thickened all round becomes an L', () => {

@@ -4,7 +4,10 @@ import { EMPTY_LEG } from '../legForm';
 import { insertAt, removeAt } from '../lists';
 import { createPolygonFields } from './polygonEntry';
 import { readOutline } from './readOutline';
-import type { SizeForm, SlabForm } from './slabForm';
+import type { EdgesForm, SizeForm, SlabForm } from './slabForm';
+
+/** The edge of an L shape on the same side as each edge of a rectangle: bottom, right, top, left. */
+const L_SHAPE_EDGE_INDEXES = [0, 1, 4, 5];
 
 /** Returns `size` with its outline copied into both polygon lists, if that outline is complete. */
 function copyOutlineToPolygon(size: SizeForm): SizeForm {
@@ -13,18 +16,44 @@ function copyOutlineToPolygon(size: SizeForm): SizeForm {
   return reader.hasErrors() ? size : { ...size, ...createPolygonFields(contour) };
 }
 
+/** Keeps edge marks on the same sides between a rectangle and an L shape. Notch marks are dropped. */
+function remapEdgesToShape(form: SlabForm, shape: SlabShape): SlabForm {
+  if (form.size.shape === 'rectangle' && shape === 'lShape') {
+    return remapEdges(form, (edgeIndex) => L_SHAPE_EDGE_INDEXES[edgeIndex] ?? null);
+  }
+  if (form.size.shape === 'lShape' && shape === 'rectangle') {
+    return remapEdges(form, (edgeIndex) =>
+      L_SHAPE_EDGE_INDEXES.includes(edgeIndex) ? L_SHAPE_EDGE_INDEXES.indexOf(edgeIndex) : null,
+    );
+  }
+  return form;
+}
+
 /** A first switch to points starts from the straight-sided shape that was entered. */
 export function changeShape(form: SlabForm, shape: SlabShape): SlabForm {
   const { size } = form;
   const isPolygonEmpty =
     size.pointEntry === 'sides' && size.sides.every(({ length }) => length === null);
   const isCopied = shape === 'polygon' && size.shape !== 'circle' && isPolygonEmpty;
-  return { ...form, size: { ...(isCopied ? copyOutlineToPolygon(size) : size), shape } };
+  const { edges } = remapEdgesToShape(form, shape);
+  return { ...form, edges, size: { ...(isCopied ? copyOutlineToPolygon(size) : size), shape } };
 }
 
+function isOutlinePartlyTyped(size: SizeForm): boolean {
+  const reader = createFormReader({ size });
+  readOutline(reader, size);
+  const hasTypedText = Object.values(reader.fields).some(
+    ({ input }) => input !== null && typeof input !== 'number',
+  );
+  return hasTypedText && reader.hasErrors();
+}
+
+/** Converts the outline to the list of `pointEntry`, unless that would overwrite a partly typed list. */
 export function changePointEntry(form: SlabForm, pointEntry: SizeForm['pointEntry']): SlabForm {
   if (pointEntry === form.size.pointEntry) return form;
-  return { ...form, size: { ...copyOutlineToPolygon(form.size), pointEntry } };
+  const isCopied = !isOutlinePartlyTyped({ ...form.size, pointEntry });
+  const size = isCopied ? copyOutlineToPolygon(form.size) : form.size;
+  return { ...form, size: { ...size, pointEntry } };
 }
 
 /** Applies `mapIndex` to every stored edge index. An entry whose index maps to null is dropped. */
@@ -51,6 +80,17 @@ export function getPointCount({ pointEntry, sides, corners }: SizeForm): number 
   return pointEntry === 'sides' ? sides.length : corners.length;
 }
 
+/**
+ * A side appended at `index` splits the closing side, and replaces it if it ends at the start.
+ * Both parts therefore stay thickened. `edges` has its indexes already shifted by the insertion.
+ */
+function thickenAppendedSide(edges: EdgesForm, index: number): EdgesForm {
+  const thickened = edges.thickened.flatMap((entry) =>
+    entry.edgeIndex === index + 1 ? [{ ...entry, edgeIndex: index }, entry] : entry,
+  );
+  return { ...edges, thickened };
+}
+
 /** Inserts an empty side or corner at `index`, with the edge that starts there. */
 export function insertPoint(form: SlabForm, index: number): SlabForm {
   const next = remapEdges(form, (edgeIndex) => (edgeIndex >= index ? edgeIndex + 1 : edgeIndex));
@@ -59,7 +99,9 @@ export function insertPoint(form: SlabForm, index: number): SlabForm {
     pointEntry === 'sides'
       ? { sides: insertAt(sides, index, EMPTY_LEG) }
       : { corners: insertAt(corners, index, { x: null, y: null }) };
-  return { ...next, size: { ...next.size, ...list } };
+  const isSideAppended = pointEntry === 'sides' && index === sides.length;
+  const edges = isSideAppended ? thickenAppendedSide(next.edges, index) : next.edges;
+  return { ...next, edges, size: { ...next.size, ...list } };
 }
 
 /** Removes the side or corner at `index`, with the edge that starts there. */

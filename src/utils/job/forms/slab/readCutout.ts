@@ -15,7 +15,7 @@ function readStartFt(
   return minFt + (reader.readOptionalField(path, PLAN_OFFSET) ?? (maxFt - minFt - sizeFt) / 2);
 }
 
-/** Returns null while one of the cutout's fields is invalid. */
+/** Returns null while one of the cutout's fields is invalid, or the slab's bounds are empty. */
 export function readCutout(
   reader: FormReader,
   path: string,
@@ -29,7 +29,7 @@ export function readCutout(
   const x = readStartFt(reader, `${path}.left`, [minX, maxX], lengthFt);
   const y = readStartFt(reader, `${path}.bottom`, [minY, maxY], widthFt);
 
-  if ([lengthFt, widthFt, x, y].some(Number.isNaN)) return null;
+  if (![lengthFt, widthFt, x, y].every(Number.isFinite)) return null;
   return isRound
     ? createCircleContour({ x: x + lengthFt / 2, y: y + widthFt / 2 }, lengthFt)
     : createRectangleContour({ x, y }, lengthFt, widthFt);
