@@ -1,27 +1,41 @@
 import { common } from './en/common';
+import { cutList } from './en/cutList';
 import { drawing } from './en/drawing';
 import { elementEditor } from './en/elementEditor';
 import { fields } from './en/fields';
+import { foundationEditor } from './en/foundationEditor';
 import { jobEditor } from './en/jobEditor';
 import { jobs } from './en/jobs';
 import { keypad } from './en/keypad';
+import { lastTruck } from './en/lastTruck';
+import { pierEditor } from './en/pierEditor';
+import { pours } from './en/pours';
 import { results } from './en/results';
 import { settings } from './en/settings';
 import { slabEditor } from './en/slabEditor';
 import { startup } from './en/startup';
+import { stepsEditor } from './en/stepsEditor';
 import { units } from './en/units';
+import { working } from './en/working';
 
 export const englishStrings = {
   common,
+  cutList,
   drawing,
   elementEditor,
   fields,
+  foundationEditor,
   jobEditor,
   jobs,
   keypad,
+  lastTruck,
+  pierEditor,
+  pours,
   results,
   settings,
   slabEditor,
   startup,
+  stepsEditor,
   units,
+  working,
 } as const;

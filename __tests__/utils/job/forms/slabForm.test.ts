@@ -5,7 +5,7 @@ import {
   createSlabDraft,
 } from '../../../../src/utils/job/forms/elementDraft';
 import { setFieldInput } from '../../../../src/utils/job/forms/fieldPath';
-import { readSlabDraft } from '../../../../src/utils/job/forms/readDraft';
+import { readSlabDraft } from '../../../../src/utils/job/forms/slab/readSlabDraft';
 import { createEmptySlabForm } from '../../../../src/utils/job/forms/slab/createSlabForm';
 import {
   changePointEntry,

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readSlabDraft } from '../../../utils/job/forms/readDraft';
+import { readSlabDraft } from '../../../utils/job/forms/slab/readSlabDraft';
 import { toggleEdge, type EdgeTool } from '../../../utils/job/forms/slab/markEdges';
 import type { SlabForm } from '../../../utils/job/forms/slab/slabForm';
 import { findFirstEmptyPath, useKeypadForm } from '../../shared/form/useKeypadForm';

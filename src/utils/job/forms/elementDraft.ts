@@ -19,6 +19,8 @@ export const elementDraftSchema = z.object({
 
 export type ElementDraft = z.infer<typeof elementDraftSchema>;
 
+export type DraftOf<Type extends ElementDraft['type']> = Extract<ElementDraft, { type: Type }>;
+
 interface SlabDraftOptions {
   id: string;
   jobId: string;

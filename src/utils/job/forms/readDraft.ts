@@ -1,10 +1,7 @@
-import type { JobElement, SlabParams } from '../../api/generated/types.gen';
-import { orientSlab } from '../validation/orientSlab';
+import type { JobElement } from '../../api/generated/types.gen';
 import { validateElement } from '../validation/validateElement';
 import type { IssuePath } from '../validation/validationIssue';
-import type { ElementDraft } from './elementDraft';
-import { createFormReader, type FormReader, type FormState } from './formReader';
-import { getSlabErrorPath, readSlabForm } from './slab/readSlabForm';
+import type { FormReader, FormState } from './formReader';
 
 export interface DraftReading<Params> extends FormState {
   /** As entered, for the drawing. Where `element` is null, it may hold substitutes and NaN. */
@@ -14,7 +11,7 @@ export interface DraftReading<Params> extends FormState {
 }
 
 /** Checks the element as a whole, once each of its fields is valid. */
-function validateReading(
+export function validateReading(
   reader: FormReader,
   createElement: () => JobElement,
   getErrorPath: (issuePath: IssuePath) => string,
@@ -24,18 +21,4 @@ function validateReading(
   const element = createElement();
   for (const issue of validateElement(element)) reader.addError(getErrorPath(issue.path), issue);
   return { fields, errors, element: reader.hasErrors() ? null : element };
-}
-
-export function readSlabDraft(draft: ElementDraft): DraftReading<SlabParams> {
-  const { id, name, pourNumber, form } = draft;
-  const reader = createFormReader(form);
-  const params = readSlabForm(reader, form);
-  return {
-    params,
-    ...validateReading(
-      reader,
-      () => ({ id, name, pourNumber, type: 'slab', params: orientSlab(params) }),
-      (issuePath) => getSlabErrorPath(form, issuePath),
-    ),
-  };
 }

@@ -1,0 +1,1 @@
+export const working = {} as const;
