@@ -27,4 +27,10 @@ export const LAYER_STYLES: Record<Layer, LayerStyle> = {
   },
   dimension: { color: 'canvasMuted', textColor: 'canvasLine', strokeWidthPt: 1 },
   corner: { color: 'canvasLine', textColor: 'canvasMuted', strokeWidthPt: 0 },
+  wall: { color: 'canvasLine', strokeWidthPt: 0 },
+  hidden: { color: 'canvasMuted', strokeWidthPt: 0.9, dashPattern: [3, 3.5] },
+  grade: { color: 'canvasMuted', strokeWidthPt: 1, opacity: 0.7 },
+  bar: { color: 'rebar', strokeWidthPt: 2 },
+  bolt: { color: 'canvasLine', strokeWidthPt: 2 },
+  note: { color: 'canvasMuted', textColor: 'canvasLine', strokeWidthPt: 0.75 },
 };

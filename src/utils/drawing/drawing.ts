@@ -16,7 +16,18 @@ export type Layer =
   | 'extensionLine'
   | 'diagonal'
   | 'dimension'
-  | 'corner';
+  | 'corner'
+  /** A wall in plan, as a region. */
+  | 'wall'
+  /** An edge below the cut plane, such as a footing in plan. */
+  | 'hidden'
+  /** The surface of the ground. */
+  | 'grade'
+  /** One bar in a section: a line along the cut plane, or a circle across it. */
+  | 'bar'
+  | 'bolt'
+  /** A note and its leader line. */
+  | 'note';
 
 interface EntityBase {
   layer: Layer;

@@ -16,6 +16,7 @@ const LABEL_SIZES = {
   dimension: { fontSizePt: 14, boxHeightPt: 20, paddingPt: 6 },
   diagonal: { fontSizePt: 13, boxHeightPt: 19, paddingPt: 6 },
   corner: { fontSizePt: 12, boxHeightPt: 14, paddingPt: 3 },
+  note: { fontSizePt: 13, boxHeightPt: 19, paddingPt: 5 },
 };
 
 /** Directions within this x component of vertical read upward, whatever their rounding error. */

@@ -13,3 +13,11 @@ export function getCornerTargetId(cornerIndex: number): string {
 export function getCutoutTargetId(cutoutIndex: number): string {
   return `cutout:${cutoutIndex}`;
 }
+
+export function getPopTargetId(segmentIndex: number, popIndex: number): string {
+  return `pop:${segmentIndex}:${popIndex}`;
+}
+
+export function getInteriorFootingTargetId(footingIndex: number): string {
+  return `interiorFooting:${footingIndex}`;
+}
