@@ -1,1 +1,19 @@
-export const pierEditor = {} as const;
+export const pierEditor = {
+  drawing: 'A pier from the side and from above',
+  shape: 'Shape',
+  shapes: { round: 'Round', square: 'Square' },
+  pierCount: 'Piers',
+  depth: 'Depth',
+  size: { round: 'Diameter', square: 'Side' },
+  rebar: 'Rebar',
+  verticalBarCount: 'Verticals',
+  tieSpacing: 'Tie spacing',
+  cageHint: 'Bars are per pier and stay {{cover}} inside the concrete. Ties are {{barSize}}.',
+  labels: {
+    unknownPiers: '? piers',
+    piers_one: '{{count}} pier',
+    piers_other: '{{count}} piers',
+    verticals: '({{barCount}}) {{barSize}} vertical',
+    ties: '({{barCount}}) ties at {{spacing}}',
+  },
+} as const;

@@ -1,1 +1,31 @@
-export const stepsEditor = {} as const;
+export const stepsEditor = {
+  drawing: 'Side section of {{name}}',
+  flight: 'Flight {{number}}',
+  addFlight: 'Add flight',
+  fields: {
+    widthFt: 'Width',
+    riserCount: 'Risers',
+    landingLengthFt: 'Landing',
+    riserHeightIn: 'Riser height',
+    treadDepthIn: 'Tread',
+    baseThicknessIn: 'Base',
+  },
+  support: 'How it is poured',
+  supportTypes: { solid: 'Solid', onGrade: 'On grade' },
+  supportHints: {
+    solid: 'Concrete all the way down, under the steps and the landing.',
+    onGrade: 'Poured over packed fill. The landing is only as thick as the base.',
+  },
+  totalRise: 'Total rise',
+  totalRun: 'Total run',
+  summary_one: '{{count}} riser, {{width}} wide · {{support}}',
+  summary_other: '{{count}} risers, {{width}} wide · {{support}}',
+  unfinished: 'Check the sizes',
+  labels: {
+    width: '{{length}} wide',
+    rise: '{{length}} rise',
+    riser: '{{length}} riser',
+    tread: '{{length}} tread',
+    base: '{{length}} base',
+  },
+} as const;

@@ -2,15 +2,17 @@ import type { BarSize, PierParams } from '../../api/generated/types.gen';
 import { convertFeetToNm, convertInchesToNm } from '../../units/nanometers';
 import { countSpacedBars, COVER_NM, type BarSet } from '../rebar/barSet';
 
-const TIE_BAR_SIZE: BarSize = '#3';
-const ROUND_TIE_CLOSURE_NM = convertInchesToNm(14);
-const SQUARE_TIE_CLOSURE_NM = convertInchesToNm(8);
+export const TIE_BAR_SIZE: BarSize = '#3';
+export const TIE_CLOSURES_IN: Record<PierParams['shape'], number> = { round: 14, square: 8 };
 
-function measureTieLengthNm({ shape, sizeIn }: PierParams): number {
-  const cageSizeNm = convertInchesToNm(sizeIn) - 2 * COVER_NM;
-  return shape === 'round'
-    ? Math.round(Math.PI * cageSizeNm) + ROUND_TIE_CLOSURE_NM
-    : 4 * cageSizeNm + SQUARE_TIE_CLOSURE_NM;
+export function measureCageSizeNm({ sizeIn }: PierParams): number {
+  return convertInchesToNm(sizeIn) - 2 * COVER_NM;
+}
+
+function measureTieLengthNm(params: PierParams): number {
+  const cageSizeNm = measureCageSizeNm(params);
+  const perimeterNm = params.shape === 'round' ? Math.round(Math.PI * cageSizeNm) : 4 * cageSizeNm;
+  return perimeterNm + convertInchesToNm(TIE_CLOSURES_IN[params.shape]);
 }
 
 export function listPierBarSets(params: PierParams): BarSet[] {
