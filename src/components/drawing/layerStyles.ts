@@ -29,6 +29,7 @@ export const LAYER_STYLES: Record<Layer, LayerStyle> = {
   corner: { color: 'canvasLine', textColor: 'canvasMuted', strokeWidthPt: 0 },
   wall: { color: 'canvasLine', strokeWidthPt: 0 },
   hidden: { color: 'canvasMuted', strokeWidthPt: 0.9, dashPattern: [3, 3.5] },
+  gap: { color: 'canvasError', strokeWidthPt: 2.25, dashPattern: [0.1, 5] },
   grade: { color: 'canvasMuted', strokeWidthPt: 1, opacity: 0.7 },
   bar: { color: 'rebar', strokeWidthPt: 2 },
   bolt: { color: 'canvasLine', strokeWidthPt: 2 },

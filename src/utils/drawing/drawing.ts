@@ -21,6 +21,8 @@ export type Layer =
   | 'wall'
   /** An edge below the cut plane, such as a footing in plan. */
   | 'hidden'
+  /** Between the ends of an outline that does not close. */
+  | 'gap'
   /** The surface of the ground. */
   | 'grade'
   /** One bar in a section: a line along the cut plane, or a circle across it. */

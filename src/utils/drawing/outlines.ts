@@ -1,5 +1,6 @@
 import type { Contour, Region } from '../geometry/contour';
 import type { Edge } from '../geometry/edge';
+import type { Point } from '../geometry/point';
 import type { Layer, PolylineEntity, RegionEntity } from './drawing';
 import { getCutoutTargetId } from './targetIds';
 
@@ -10,6 +11,16 @@ export function drawFill(region: Region): RegionEntity {
 
 export function drawContour(contour: Contour, layer: Layer): PolylineEntity {
   return { type: 'polyline', layer, contour, isClosed: true };
+}
+
+export function drawPolyline(points: Point[], layer: Layer, targetId?: string): PolylineEntity {
+  return {
+    type: 'polyline',
+    layer,
+    targetId,
+    contour: { outline: points, arcs: [] },
+    isClosed: false,
+  };
 }
 
 export function drawEdge(

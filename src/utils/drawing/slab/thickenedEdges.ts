@@ -2,34 +2,14 @@ import type { SlabParams } from '../../api/generated/types.gen';
 import { getEdgeBounds } from '../../geometry/bounds';
 import { listEdges } from '../../geometry/contour';
 import type { Edge } from '../../geometry/edge';
-import { translatePoint, type Point } from '../../geometry/point';
 import { INCHES_PER_FOOT } from '../../units/nanometers';
-import { getDirection, getDotProduct, getEdgeNormal, getRightNormal } from '../directions';
+import { getDirection, getDotProduct, getEdgeNormal } from '../directions';
 import type { PolylineEntity } from '../drawing';
+import { getMiterPoint, type InsetEnd } from '../insets';
 import { drawEdge } from '../outlines';
 
 /** An inner line any closer to its edge would merge with it. */
 const MIN_INSET_PT = 4;
-/** Below this sine of the turn (about 17°) the miter point is too far away to be of use. */
-const MIN_MITER_SINE = 0.3;
-
-interface InsetEnd {
-  /** The outward unit normal of an edge at the corner. */
-  normal: Point;
-  insetFt: number;
-}
-
-/** The point `own.insetFt` inside one edge and `neighbor.insetFt` inside the other. */
-function getMiterPoint(corner: Point, own: InsetEnd, neighbor: InsetEnd): Point {
-  const insetPoint = translatePoint(corner, own.normal, -own.insetFt);
-  const tangent = getRightNormal(own.normal);
-  const sine = getDotProduct(tangent, neighbor.normal);
-  if (Math.abs(sine) < MIN_MITER_SINE) {
-    return insetPoint;
-  }
-  const cosine = getDotProduct(own.normal, neighbor.normal);
-  return translatePoint(insetPoint, tangent, (own.insetFt * cosine - neighbor.insetFt) / sine);
-}
 
 /** Draws the inside face of each thickened edge, mitered with its neighbors. */
 export function drawThickenedEdges(params: SlabParams, pointsPerFoot: number): PolylineEntity[] {
