@@ -10,6 +10,7 @@ const PURE_IMPORTS = {
 /** Libraries that reach a device service. Only adapters in src/utils/platform import them. */
 const NATIVE_SERVICE_PACKAGES = [
   '@react-native-async-storage/async-storage',
+  '@react-native-community/datetimepicker',
   'react-native-get-random-values',
   'react-native-haptic-feedback',
 ];

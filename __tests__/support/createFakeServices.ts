@@ -14,6 +14,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     configuration: { textScale: 1 },
     storage: createMemoryStorage(),
     haptics: { playCue: jest.fn() },
+    clock: { getTimeMs: () => Date.UTC(2027, 9, 6, 12) },
+    DatePicker: () => null,
     generateId: generateSequentialId,
     ...overrides,
   };

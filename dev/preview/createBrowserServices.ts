@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import type { KeyValueStorage, Services } from '../../src/utils/platform/services';
 import { createFaultyStorage } from '../fakes/createFaultyStorage';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { getStorageFault, getTextScale } from './devControls';
 
 const browserStorage: KeyValueStorage = {
@@ -14,6 +15,8 @@ export function createBrowserServices(): Services {
     configuration: { textScale: getTextScale() },
     storage: createFaultyStorage(browserStorage, getStorageFault),
     haptics: { playCue: (cue) => console.debug(`Haptic cue: ${cue}`) },
+    clock: { getTimeMs: () => Date.now() },
+    DatePicker: BrowserDatePicker,
     generateId: () => generateUuid(),
   };
 }

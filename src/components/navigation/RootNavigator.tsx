@@ -9,9 +9,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useAppStore } from '../../state/hooks';
 import { selectRestorableRoutes, stackChanged } from '../../state/navigation/navigationSlice';
+import { CutListScreen } from '../screens/cutList/CutListScreen';
 import { ElementEditorScreen } from '../screens/elementEditor/ElementEditorScreen';
 import { JobDetailsScreen } from '../screens/jobDetails/JobDetailsScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
+import { LastTruckScreen } from '../screens/lastTruck/LastTruckScreen';
+import { PourScreen } from '../screens/pour/PourScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import type { Theme } from '../ui/theme';
 import { useReducedMotion } from '../ui/useReducedMotion';
@@ -49,6 +52,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="JobDetails" component={JobDetailsScreen} />
         <Stack.Screen name="ElementEditor" component={ElementEditorScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="CutList" component={CutListScreen} />
+        <Stack.Screen name="Pour" component={PourScreen} />
+        <Stack.Screen name="LastTruck" component={LastTruckScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -18,6 +18,9 @@ export type RootStackParamList = {
   JobDetails: { jobId: string; field?: JobDetailsField };
   ElementEditor: { elementId: string; isShortcut: boolean };
   Results: { jobId: string };
+  Pour: { jobId: string; pourNumber: number };
+  CutList: { jobId: string };
+  LastTruck: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

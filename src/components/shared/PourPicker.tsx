@@ -54,7 +54,11 @@ export function PourPicker({ label, job, value, onChange }: PourPickerProps): Re
               $isSelected={isSelected}
               onPress={() => onChange(pourNumber)}
             >
-              <Text variant="bodyStrong" color={isSelected ? 'accentText' : 'text'} numberOfLines={1}>
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'accentText' : 'text'}
+                numberOfLines={1}
+              >
                 {name}
               </Text>
             </Chip>

@@ -16,6 +16,17 @@ export const selectUnfinishedDrafts = createSelector(
   (drafts, jobId) => drafts.filter((draft) => draft.jobId === jobId && draft.isEdited),
 );
 
+/** `newCount` drafts are missing from the totals; `editedCount` are counted as last committed. */
+export const selectUnfinishedCounts = createSelector(
+  [selectJob, selectUnfinishedDrafts],
+  (job, drafts) => {
+    const editedCount = drafts.filter((draft) =>
+      job?.elements.some(({ id }) => id === draft.id),
+    ).length;
+    return { newCount: drafts.length - editedCount, editedCount };
+  },
+);
+
 export function selectInvalidJobInputs(state: RootState, jobId: string): InvalidJobInputs {
   return state.editor.invalidInputsByJobId[jobId] ?? NO_INVALID_INPUTS;
 }

@@ -5,6 +5,7 @@ import {
   draftJobReplaced,
   elementCommitted,
   elementDeleted,
+  elementPourChanged,
   elementRenamed,
   elementRestored,
 } from '../jobs/jobsSlice';
@@ -62,6 +63,10 @@ export const editorSlice = createSlice({
       .addCase(elementDeleted, (state, { payload }) => removeDraft(state, payload.element.id))
       .addCase(elementRestored, (state, { payload }) => {
         if (payload.draft) upsertDraft(state, payload.draft);
+      })
+      .addCase(elementPourChanged, (state, { payload }) => {
+        const draft = state.elementDrafts.find(({ id }) => id === payload.elementId);
+        if (draft) draft.pourNumber = payload.pourNumber;
       })
       .addCase(elementRenamed, (state, { payload }) => {
         const draft = state.elementDrafts.find(({ id }) => id === payload.elementId);

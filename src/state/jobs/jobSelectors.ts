@@ -1,5 +1,8 @@
 import type { Job } from '../../utils/api/generated/types.gen';
+import { createJob } from '../../utils/job/createJob';
 import type { RootState } from '../rootState';
+
+const DEFAULT_JOB = createJob('', '');
 
 export function selectJob(state: RootState, jobId: string): Job | undefined {
   const { draft } = state.jobs;
@@ -14,4 +17,9 @@ export function selectDraftJobWithContent(state: RootState): Job | undefined {
     ({ jobId, isEdited }) => jobId === draft.id && isEdited,
   );
   return isDraftEdited || hasElementDrafts ? draft : undefined;
+}
+
+/** The waste and truck size of the last job, or the defaults before the first one. */
+export function selectLastJobSettings(state: RootState): Pick<Job, 'wastePct' | 'truckCapacityYd'> {
+  return state.jobs.draft ?? DEFAULT_JOB;
 }

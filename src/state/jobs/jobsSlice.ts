@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Job, JobElement } from '../../utils/api/generated/types.gen';
+import { moveElementToPour } from '../../utils/job/pours';
+import { type PourChanges, updatePourDetails } from '../../utils/job/updatePourDetails';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
 import type { DeletedElement, JobSnapshot } from '../undo/undoEntry';
 import type { JobsState } from './jobsState';
@@ -37,6 +39,11 @@ export const jobsSlice = createSlice({
     jobChanged(state, { payload }: JobAction<{ changes: Partial<Job> }>) {
       editJob(state, payload.jobId, (job) => Object.assign(job, payload.changes));
     },
+    pourChanged(state, { payload }: JobAction<{ pourNumber: number; changes: PourChanges }>) {
+      editJob(state, payload.jobId, (job) => {
+        job.pours = updatePourDetails(job.pours, payload.pourNumber, payload.changes);
+      });
+    },
     elementCommitted(state, { payload }: JobAction<{ element: JobElement }>) {
       editJob(state, payload.jobId, (job) => {
         const index = findElementIndex(job, payload.element.id);
@@ -65,6 +72,13 @@ export const jobsSlice = createSlice({
         job.elements[index + payload.offset] = element;
       });
     },
+    elementPourChanged(state, { payload }: JobAction<{ elementId: string; pourNumber: number }>) {
+      editJob(state, payload.jobId, (job) => {
+        const index = findElementIndex(job, payload.elementId);
+        const element = job.elements[index];
+        if (element) job.elements[index] = moveElementToPour(element, payload.pourNumber);
+      });
+    },
     elementDeleted(state, { payload }: PayloadAction<DeletedElement>) {
       editJob(state, payload.jobId, (job) => {
         job.elements = job.elements.filter((element) => element.id !== payload.element.id);
@@ -81,10 +95,12 @@ export const jobsSlice = createSlice({
 export const {
   draftJobReplaced,
   jobChanged,
+  pourChanged,
   elementCommitted,
   elementRenamed,
   elementDuplicated,
   elementMoved,
+  elementPourChanged,
   elementDeleted,
   elementRestored,
 } = jobsSlice.actions;

@@ -1,11 +1,16 @@
 import { z } from 'zod';
+import { zPourNumber } from '../../utils/api/generated/zod.gen';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
 
 /** A route that a restart reopens. Other routes and other params are not stored. */
 export const restorableRouteSchema = z.union([
   z.object({
-    name: z.enum(['JobEditor', 'JobDetails', 'Results']),
+    name: z.enum(['JobEditor', 'JobDetails', 'Results', 'CutList']),
     params: z.object({ jobId: z.string() }),
+  }),
+  z.object({
+    name: z.literal('Pour'),
+    params: z.object({ jobId: z.string(), pourNumber: zPourNumber }),
   }),
   z.object({
     name: z.literal('ElementEditor'),

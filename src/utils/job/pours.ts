@@ -19,13 +19,17 @@ function listElementPourNumbers({ type, params, pourNumber }: JobElement): numbe
   return hasWall ? [pourNumber, params.wallPourNumber] : [pourNumber];
 }
 
-/** Returns the pours that hold concrete, together with `alsoUsed`, in ascending order. */
+/** Returns the pours that have concrete or stored details, and `alsoUsed`, in ascending order. */
 export function listUsedPourNumbers(job: Job, alsoUsed: readonly number[] = []): number[] {
-  const usedNumbers = new Set([...job.elements.flatMap(listElementPourNumbers), ...alsoUsed]);
+  const usedNumbers = new Set([
+    ...job.elements.flatMap(listElementPourNumbers),
+    ...job.pours.map(({ pourNumber }) => pourNumber),
+    ...alsoUsed,
+  ]);
   return ALL_POUR_NUMBERS.filter((pourNumber) => usedNumbers.has(pourNumber));
 }
 
-/** Returns the lowest pour number without concrete, or undefined when all are in use. */
+/** Returns the lowest pour number without concrete or details, or undefined when all are in use. */
 export function findUnusedPourNumber(
   job: Job,
   alsoUsed: readonly number[] = [],
@@ -40,4 +44,13 @@ export function moveElementToPour(element: JobElement, pourNumber: number): JobE
     return { ...element, pourNumber, params: { ...element.params, wallPourNumber: pourNumber } };
   }
   return { ...element, pourNumber };
+}
+
+/** False for a single slab, unless its pour still has details from when the job was larger. */
+export function hasPourControls({ elements, pours }: Job): boolean {
+  const [firstElement] = elements;
+  if (!firstElement) return false;
+  if (elements.length > 1 || firstElement.type !== 'slab') return true;
+  const { name, date, mixNote, wastePct } = getPourDetails(pours, firstElement.pourNumber);
+  return name !== '' || date !== null || mixNote !== null || wastePct !== null;
 }

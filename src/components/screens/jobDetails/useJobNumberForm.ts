@@ -3,21 +3,15 @@ import { jobInputAccepted, jobInputRejected } from '../../../state/editor/editor
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { jobChanged } from '../../../state/jobs/jobsSlice';
 import type { BarSize, Job } from '../../../utils/api/generated/types.gen';
-import {
-  zBarSize,
-  zLapIn,
-  zTruckCapacityYd,
-  zWastePct,
-} from '../../../utils/api/generated/zod.gen';
+import { zBarSize, zLapIn, zTruckCapacityYd } from '../../../utils/api/generated/zod.gen';
 import type { FieldInput } from '../../../utils/job/forms/fieldInput';
-import type { FieldRule } from '../../../utils/job/forms/fieldRules';
+import { type FieldRule, WASTE } from '../../../utils/job/forms/fieldRules';
 import {
   type LiveField,
   type LiveNumberForm,
   useLiveNumberForm,
 } from '../../shared/useLiveNumberForm';
 
-const WASTE: FieldRule = { kind: 'percent', range: zWastePct };
 const TRUCK_CAPACITY: FieldRule = { kind: 'volume', range: zTruckCapacityYd };
 const LAP: FieldRule = { kind: 'sectionLength', range: zLapIn, isSkippedByNext: true };
 

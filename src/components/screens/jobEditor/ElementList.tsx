@@ -53,9 +53,14 @@ export function ElementList({ job, order, checkAddition }: ElementListProps): Re
         {job.elements.map((element) => {
           const elementOrder = order.elements.find(({ elementId }) => elementId === element.id);
           const draft = drafts.find(({ id }) => id === element.id);
+          const pourNumbers = elementOrder?.pourNumbers ?? [];
           const summaryParts = [
             elementOrder && describeElement(element, elementOrder, formatter, t),
-            order.pours.length > 1 && t('jobEditor.pour', { pourNumber: element.pourNumber }),
+            order.pours.length > 1 &&
+              t('jobEditor.pours', {
+                count: pourNumbers.length,
+                pourNumbers: pourNumbers.join(',\u00A0'),
+              }),
           ];
           return (
             <View key={element.id}>

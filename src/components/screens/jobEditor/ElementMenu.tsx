@@ -7,10 +7,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectElementNames } from '../../../state/editor/editorSelectors';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { elementDuplicated, elementMoved, elementRenamed } from '../../../state/jobs/jobsSlice';
+import {
+  elementDuplicated,
+  elementMoved,
+  elementPourChanged,
+  elementRenamed,
+} from '../../../state/jobs/jobsSlice';
 import { deleteElement } from '../../../state/jobs/jobThunks';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import { createUniqueName } from '../../../utils/job/createUniqueName';
+import { hasPourControls } from '../../../utils/job/pours';
+import { PourPicker } from '../../shared/PourPicker';
 import { useServices } from '../../shared/ServicesContext';
 import { ListCard } from '../../ui/Card';
 import { Icon, type IconGlyph } from '../../ui/Icon';
@@ -52,6 +59,8 @@ export function ElementMenu({
   const [isRenaming, setIsRenaming] = useState(false);
   const target = { jobId: job.id, elementId: element.id };
   const index = job.elements.findIndex(({ id }) => id === element.id);
+  const hasSeparateWall =
+    element.type === 'foundation' && element.params.wallPourNumber !== element.pourNumber;
 
   function handleRename(name: string): void {
     onClose();
@@ -72,6 +81,11 @@ export function ElementMenu({
     dispatch(elementMoved({ ...target, offset }));
   }
 
+  function handlePourChange(pourNumber: number): void {
+    onClose();
+    dispatch(elementPourChanged({ ...target, pourNumber }));
+  }
+
   function handleDelete(): void {
     onClose();
     dispatch(deleteElement(job.id, element.id));
@@ -79,6 +93,14 @@ export function ElementMenu({
 
   return (
     <Sheet title={isRenaming ? t('jobEditor.rename') : element.name} onClose={onClose}>
+      {!isRenaming && hasPourControls(job) && (
+        <PourPicker
+          label={t(hasSeparateWall ? 'pours.moveFooting' : 'pours.moveElement')}
+          job={job}
+          value={element.pourNumber}
+          onChange={handlePourChange}
+        />
+      )}
       {isRenaming ? (
         <RenameForm initialName={element.name} onSubmit={handleRename} />
       ) : (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { selectUnfinishedDrafts } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { selectJob } from '../../../state/jobs/jobSelectors';
-import type { SlabShape } from '../../../utils/api/generated/types.gen';
+import type { JobElement } from '../../../utils/api/generated/types.gen';
+import { hasPourControls } from '../../../utils/job/pours';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ElementShortcuts } from '../../shared/ElementShortcuts';
@@ -20,6 +21,7 @@ import { ElementList } from './ElementList';
 import { JobSummaryCard } from './JobSummaryCard';
 import { LimitNotice } from './LimitNotice';
 import { OrderFooter } from './OrderFooter';
+import { PourList } from './PourList';
 import { useJobLimits } from './useJobLimits';
 
 export function JobEditorScreen({
@@ -37,9 +39,9 @@ export function JobEditorScreen({
 
   if (!job || !order) return null;
 
-  function addElement(shape: SlabShape): void {
+  function addElement(type: JobElement['type']): void {
     setIsPickerOpen(false);
-    startElement({ jobId, shape, isShortcut: false });
+    startElement({ jobId, type, isShortcut: false });
   }
 
   return (
@@ -64,14 +66,21 @@ export function JobEditorScreen({
               label={t('jobEditor.addElement')}
               onPress={() => setIsPickerOpen(limits.checkAddition())}
             />
+            {hasPourControls(job) && (
+              <PourList
+                job={job}
+                pours={order.pours}
+                onOpen={(pourNumber) => navigation.navigate('Pour', { jobId, pourNumber })}
+              />
+            )}
           </>
         )}
       </ScreenContent>
       {limits.message && <LimitNotice message={limits.message} onDismiss={limits.clearMessage} />}
       <UndoSnackbar onJobRestored={navigation.popToTop} />
       <OrderFooter
+        jobId={jobId}
         order={order}
-        unfinishedCount={unfinishedCount}
         onOpenResults={() => navigation.navigate('Results', { jobId })}
       />
       {isPickerOpen && (

@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../utils/takeoff/takeoff';
-import { Badge } from '../../ui/Badge';
+import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
 import { Button } from '../../ui/Button';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
@@ -11,16 +11,12 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 interface OrderFooterProps {
+  jobId: string;
   order: Order;
-  unfinishedCount: number;
   onOpenResults: () => void;
 }
 
-export function OrderFooter({
-  order,
-  unfinishedCount,
-  onOpenResults,
-}: OrderFooterProps): ReactElement {
+export function OrderFooter({ jobId, order, onOpenResults }: OrderFooterProps): ReactElement {
   const { t } = useTranslation();
   const volume = useFormatter().formatOrderedVolume(order.orderedYd);
   const pourCount = order.pours.length;
@@ -32,11 +28,7 @@ export function OrderFooter({
 
   return (
     <ScreenFooter>
-      {unfinishedCount > 0 && (
-        <Row>
-          <Badge tone="warning" label={t('jobEditor.leftOut', { count: unfinishedCount })} />
-        </Row>
-      )}
+      <UnfinishedBadges jobId={jobId} />
       <Row isWrapping gap={8}>
         <Column accessible style={{ flexGrow: 1 }}>
           <QuantityText variant="heading" quantity={volume} />

@@ -1,13 +1,13 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectUnfinishedDrafts } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasWriteFailed } from '../../../state/persistence/persistenceSlice';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
 import { ElementThumbnail } from '../../drawing/ElementThumbnail';
 import { ROW_THUMBNAIL_SIZE, TakeoffRow } from '../../shared/TakeoffRow';
+import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
 import { UnfinishedThumbnail } from '../../shared/UnfinishedThumbnail';
 import { Badge } from '../../ui/Badge';
 import { useFormatter } from '../../ui/FormatterContext';
@@ -16,7 +16,6 @@ import { Row } from '../../ui/Stack';
 export function JobRow({ job, onPress }: { job: Job; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const unfinishedCount = useAppSelector((state) => selectUnfinishedDrafts(state, job.id).length);
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
   const order = useMemo(() => calculateOrder(job), [job]);
   const [firstElement] = job.elements;
@@ -39,9 +38,7 @@ export function JobRow({ job, onPress }: { job: Job; onPress: () => void }): Rea
       onPress={onPress}
     >
       <Row isWrapping gap={4} style={{ marginTop: 3, maxWidth: '100%' }}>
-        {unfinishedCount > 0 && (
-          <Badge tone="warning" label={t('jobEditor.leftOut', { count: unfinishedCount })} />
-        )}
+        <UnfinishedBadges jobId={job.id} />
         {!hasWriteFailed && <Badge icon={Smartphone} label={t('jobs.savedOnPhone')} />}
       </Row>
     </TakeoffRow>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import Truck from 'lucide-react-native/icons/truck';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectDraftJobWithContent } from '../../../state/jobs/jobSelectors';
 import { startJob } from '../../../state/jobs/jobThunks';
-import type { SlabShape } from '../../../utils/api/generated/types.gen';
+import type { JobElement } from '../../../utils/api/generated/types.gen';
 import { EmptyPlan } from '../../drawing/EmptyPlan';
 import type { RootNavigation } from '../../navigation/routes';
 import { ConfirmSheet } from '../../shared/ConfirmSheet';
@@ -25,7 +26,7 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { useTextScale } from '../../ui/useTextScale';
 import { JobRow } from './JobRow';
 
-type StartTarget = SlabShape | 'jobEditor';
+type StartTarget = JobElement['type'] | 'jobEditor';
 
 /** The height that the empty state's other parts take at the default text size. */
 const EMPTY_STATE_FIXED_HEIGHT = 560;
@@ -46,14 +47,21 @@ export function JobsScreen(): ReactElement {
     const jobId = services.generateId();
     dispatch(startJob(jobId, t('jobs.defaultName')));
     if (target === 'jobEditor') navigation.navigate('JobEditor', { jobId });
-    else startElement({ jobId, shape: target, isShortcut: true });
+    else startElement({ jobId, type: target, isShortcut: true });
   }
 
   const requestStart = draftJob ? setPendingTarget : startTakeoff;
 
   return (
     <Screen>
-      <TabHeader title={t('jobs.title')} leading={<Logo size={36} />} />
+      <TabHeader title={t('jobs.title')} leading={<Logo size={36} />}>
+        <Button
+          variant="text"
+          icon={Truck}
+          label={t('lastTruck.title')}
+          onPress={() => navigation.navigate('LastTruck')}
+        />
+      </TabHeader>
       <ScreenContent>
         {draftJob ? (
           <>

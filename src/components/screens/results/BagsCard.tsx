@@ -7,7 +7,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CardHeading } from './CardHeading';
 
-export function BagsCard({ pour }: { pour: PourOrder }): ReactElement {
+export function BagsCard({ title, pour }: { title: string; pour: PourOrder }): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatWeight } = useFormatter();
   const bags = [
@@ -18,7 +18,7 @@ export function BagsCard({ pour }: { pour: PourOrder }): ReactElement {
 
   return (
     <Card style={{ padding: 14, gap: 10 }}>
-      <CardHeading title={t('results.bags.title')} detail={t('results.bags.hint')} />
+      <CardHeading title={title} detail={t('results.bags.hint')} />
       <Row gap={8} align="flex-end">
         {bags.map(({ weightLb, bagCount }) => {
           const label = t('results.bags.size', { weight: formatWeight(weightLb).text });

@@ -1,65 +1,61 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
-import { QUARTERS_PER_YARD } from '../../../utils/takeoff/order/loads';
 import type { PourOrder } from '../../../utils/takeoff/takeoff';
+import { describeOrder } from '../../shared/describeOrder';
+import { CanvasDivider, CanvasPanel } from '../../ui/CanvasPanel';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Icon } from '../../ui/Icon';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { CORNER_RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { OrderFigures } from './OrderFigures';
 import { TruckLoads } from './TruckLoads';
 
-const Panel = styled.View`
-  padding: 16px;
-  border-radius: ${CORNER_RADIUS}px;
-  background-color: ${({ theme }) => theme.colors.canvas};
-`;
-
-const Rule = styled.View`
-  height: 1px;
-  background-color: ${({ theme }) => theme.colors.canvasTrack};
-`;
-
 interface PourHeroProps {
-  title: string;
   pour: PourOrder;
   truckCapacityYd: number;
   shortLoadYd: number;
+  onFigurePress: () => void;
   onWastePress: () => void;
   onSplitChange: (isSplitEvenly: boolean) => void;
+  /** Rendered as the last row, under a divider. */
+  children?: ReactNode;
 }
 
 /** The concrete order of one pour, with the calculation that leads to it. */
 export function PourHero({
-  title,
   pour,
   truckCapacityYd,
   shortLoadYd,
+  onFigurePress,
   onWastePress,
   onSplitChange,
+  children,
 }: PourHeroProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isMetric = formatter.unitSystem === 'metric';
   const hasArea = pour.areaSqFt > 0;
   const area = formatter.formatArea(pour.areaSqFt).text;
-  const working = t(isMetric ? 'results.order.workingMetric' : 'results.order.working', {
-    exact: formatter.formatVolume(pour.exactYd).value,
-    waste: formatter.formatPercent(pour.wastePct),
-    withWaste: formatter.formatVolume(pour.withWasteYd).value,
-    step: formatter.formatVolume(1 / QUARTERS_PER_YARD).text,
-  });
+  const title = t('results.order.title');
+  const working = describeOrder(pour, formatter, t);
 
   return (
-    <Panel>
+    <CanvasPanel>
       <Text role="heading" variant="label" color="canvasMuted">
         {hasArea ? t('results.order.titleWithArea', { title, area }) : title}
       </Text>
-      <OrderFigures title={title} orderedYd={pour.orderedYd} truckCount={pour.truckCount} />
+      <Touchable
+        label={t('pours.showWorking', {
+          name: title,
+          volume: formatter.formatOrderedVolume(pour.orderedYd).text,
+          trucks: t('common.truckCount', { count: pour.truckCount }),
+        })}
+        onPress={onFigurePress}
+      >
+        <OrderFigures title={title} orderedYd={pour.orderedYd} truckCount={pour.truckCount} />
+      </Touchable>
       <Touchable
         label={t('results.order.changeWaste', { working })}
         onPress={onWastePress}
@@ -85,7 +81,7 @@ export function PourHero({
         />
         {hasArea && (
           <>
-            <Rule />
+            <CanvasDivider />
             <Text color="canvasLine">
               {t(isMetric ? 'results.order.extraDepthMetric' : 'results.order.extraDepth', {
                 volume: formatter.formatVolume(pour.extraHalfInchYd).text,
@@ -93,7 +89,13 @@ export function PourHero({
             </Text>
           </>
         )}
+        {children && (
+          <>
+            <CanvasDivider />
+            <Row>{children}</Row>
+          </>
+        )}
       </Column>
-    </Panel>
+    </CanvasPanel>
   );
 }

@@ -27,6 +27,8 @@ interface TruckLoadsProps {
   pour: PourOrder;
   truckCapacityYd: number;
   shortLoadYd: number;
+  /** Set where no figure above the loads gives the number of trucks. */
+  hasTruckCount?: boolean;
   onSplitChange: (isSplitEvenly: boolean) => void;
 }
 
@@ -34,6 +36,7 @@ export function TruckLoads({
   pour,
   truckCapacityYd,
   shortLoadYd,
+  hasTruckCount,
   onSplitChange,
 }: TruckLoadsProps): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +70,7 @@ export function TruckLoads({
       <Row gap={8}>
         <Icon glyph={Truck} color="canvasMuted" size={16} />
         <Text variant="caption" color="canvasMuted">
+          {hasTruckCount && `${t('common.truckCount', { count: pour.truckCount })} · `}
           {isSingleTruck
             ? t('results.loads.single', {
                 load: formatOrderedVolume(pour.orderedYd).value,

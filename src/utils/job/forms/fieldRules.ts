@@ -8,6 +8,7 @@ import {
   zSectionSizeIn,
   zSpacingIn,
   zTurnAngleDeg,
+  zWastePct,
 } from '../../api/generated/zod.gen';
 import type { FieldKind } from '../../units/fieldKind';
 
@@ -28,6 +29,7 @@ export const OPTIONAL_SECTION_SIZE: FieldRule = {
   range: zOptionalSectionSizeIn,
 };
 export const SPACING: FieldRule = { kind: 'sectionLength', range: zSpacingIn };
+export const WASTE: FieldRule = { kind: 'percent', range: zWastePct };
 export const BAR_COUNT: FieldRule = { kind: 'count', range: zBarCount };
 /** The size of a turn. Its direction is a separate control. */
 export const TURN_ANGLE: FieldRule = {
