@@ -17,7 +17,7 @@ test('lists the draft with its yards to order', async ({ page }) => {
 });
 
 test('keeps no draft after a shortcut is left untouched', async ({ page }) => {
-  await tapButton(page, 'Circle');
+  await tapButton(page, 'Slab');
   await tapButton(page, 'Back');
   await expect(page.getByText('No jobs yet – start a takeoff')).toBeVisible();
 });
@@ -42,7 +42,7 @@ test.describe('over a draft', () => {
   });
 
   test('Undo restores a draft that a shortcut replaced', async ({ page }) => {
-    await tapButton(page, 'L shape');
+    await tapButton(page, 'Slab');
     await tapButton(page, 'Replace');
     await tapButton(page, 'Back');
     await tapButton(page, 'Undo');

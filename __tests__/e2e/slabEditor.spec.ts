@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressKeys, tapButton } from './support/actions';
-import { enterSides, enterSlab, getOrderBar, openSection } from './support/slabEditor';
+import { enterSides, enterSlab, getOrderBar, openSection, startShape } from './support/slabEditor';
 import { expect, test } from './support/test';
 
 function getField(page: Page, name: string) {
@@ -78,12 +78,14 @@ test('thickens an edge that is tapped on the drawing', async ({ page }) => {
 });
 
 test('takes the notch out of an L', async ({ page }) => {
-  await pressKeys(page, 'L shape', '2', '0', 'Next', '1', '6', 'Next', '8', 'Next', '6');
+  await startShape(page, 'L shape');
+  await pressKeys(page, '2', '0', 'Next', '1', '6', 'Next', '8', 'Next', '6');
   await expect(getOrderBar(page)).toContainText('272 sq ft');
 });
 
 test('measures a circle by its diameter', async ({ page }) => {
-  await pressKeys(page, 'Circle', '1', '2');
+  await startShape(page, 'Circle');
+  await pressKeys(page, '1', '2');
   await expect(getOrderBar(page)).toContainText('1.40 exact');
 });
 
@@ -113,4 +115,12 @@ test('opens the collapsed section that holds an error on Done', async ({ page })
   await openSection(page, 'Rebar');
   await tapButton(page, 'Done');
   await expect(page.getByRole('alert')).toContainText('Cutout 1 diameter');
+});
+
+test('restores a removed cutout with Undo', async ({ page }) => {
+  await enterSlab(page, 44, 28);
+  await openSection(page, 'Cutouts');
+  await pressKeys(page, 'Add rectangle cutout', '3', '2', 'Next', '1', '6', 'Remove Cutout 1');
+  await tapButton(page, 'Undo');
+  await expect(getOrderBar(page)).toContainText('720 sq ft');
 });

@@ -7,9 +7,14 @@ export async function enterSlab(page: Page, lengthFt: number, widthFt: number) {
   await pressKeys(page, ...String(lengthFt), 'Next', ...String(widthFt));
 }
 
+export async function startShape(page: Page, shapeName: string) {
+  await tapButton(page, 'Slab');
+  await page.getByRole('radio', { name: shapeName }).tap();
+}
+
 /** Starts a polygon from Jobs and types its sides, turning left by 90° after each. */
 export async function enterSides(page: Page, lengthsFt: number[]) {
-  await tapButton(page, 'Any shape');
+  await startShape(page, 'Points');
   for (const [index, lengthFt] of lengthsFt.entries()) {
     if (index > 0) await tapButton(page, index === 1 ? 'Next' : 'Add side');
     await pressKeys(page, ...String(lengthFt));

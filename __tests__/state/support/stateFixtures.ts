@@ -6,7 +6,7 @@ import { startJob } from '../../../src/state/jobs/jobThunks';
 import { loadStoredSlices } from '../../../src/state/persistence/loadStoredSlices';
 import type { JobElement } from '../../../src/utils/api/generated/types.gen';
 import { DEFAULT_SLAB_PARAMS } from '../../../src/utils/job/defaults';
-import { createSlabDraft } from '../../../src/utils/job/forms/elementDraft';
+import { createEmptyDraft } from '../../../src/utils/job/forms/elementDraft';
 import type { KeyValueStorage } from '../../../src/utils/platform/services';
 
 export const JOB_ID = '00000000-0000-4000-8000-0000000000a1';
@@ -27,11 +27,11 @@ export function createSlab(id: string, name: string): JobElement {
 }
 
 export function createDraft(id: string, name: string) {
-  const draft = createSlabDraft({
+  const draft = createEmptyDraft({
     id,
     jobId: JOB_ID,
     name,
-    shape: 'rectangle',
+    type: 'slab',
     unitSystem: 'imperial',
   });
   return { ...draft, isEdited: true };

@@ -13,7 +13,7 @@ export async function showDraft(page: Page): Promise<void> {
 
 export async function showReplaceQuestion(page: Page): Promise<void> {
   await showDraft(page);
-  await tapButton(page, 'Circle');
+  await tapButton(page, 'Slab');
 }
 
 export async function showReplaced(page: Page): Promise<void> {

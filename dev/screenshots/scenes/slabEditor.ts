@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { pressKeys, tapButton } from '../../../__tests__/e2e/support/actions';
-import { enterSides, enterSlab, openSection } from '../../../__tests__/e2e/support/slabEditor';
+import {
+  enterSides,
+  enterSlab,
+  openSection,
+  startShape,
+} from '../../../__tests__/e2e/support/slabEditor';
 
 export async function showEmpty(page: Page): Promise<void> {
   await tapButton(page, 'Slab');
@@ -27,12 +32,12 @@ export async function showInvalidThickness(page: Page): Promise<void> {
 }
 
 export async function showLShape(page: Page): Promise<void> {
-  await tapButton(page, 'L shape');
+  await startShape(page, 'L shape');
   await pressKeys(page, '2', '0', 'Next', '1', '6', 'Next', '8', 'Next', '6');
 }
 
 export async function showCircle(page: Page): Promise<void> {
-  await tapButton(page, 'Circle');
+  await startShape(page, 'Circle');
   await pressKeys(page, '1', '2');
 }
 

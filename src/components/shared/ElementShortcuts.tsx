@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import type { SlabShape } from '../../utils/api/generated/types.gen';
-import { ShapeThumbnail } from '../drawing/ShapeThumbnail';
+import type { JobElement } from '../../utils/api/generated/types.gen';
+import { SAMPLE_ELEMENTS } from '../../utils/drawing/sampleElements';
+import { ElementThumbnail } from '../drawing/ElementThumbnail';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CORNER_RADIUS } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useScaledWindowWidth } from '../ui/useTextScale';
 
-const SLAB_SHAPES: readonly SlabShape[] = ['rectangle', 'lShape', 'circle', 'polygon'];
+const ELEMENT_TYPES = ['slab', 'foundation', 'steps', 'pier'] as const;
 /** Below this scaled width, a label beside its thumbnail would wrap. */
 const COMPACT_WINDOW_WIDTH = 350;
 
@@ -29,21 +30,21 @@ const Tile = styled(Touchable)<{ $isCompact: boolean }>`
 export function ElementShortcuts({
   onSelect,
 }: {
-  onSelect: (shape: SlabShape) => void;
+  onSelect: (type: JobElement['type']) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   return (
     <Row isWrapping gap={10} align="stretch">
-      {SLAB_SHAPES.map((shape) => (
+      {ELEMENT_TYPES.map((type) => (
         <Tile
-          key={shape}
+          key={type}
           $isCompact={isCompact}
-          label={t(`jobs.shortcuts.${shape}`)}
-          onPress={() => onSelect(shape)}
+          label={t(`elementEditor.typeNames.${type}`)}
+          onPress={() => onSelect(type)}
         >
-          <ShapeThumbnail shape={shape} size={isCompact ? 40 : 48} />
-          <Text variant="title">{t(`jobs.shortcuts.${shape}`)}</Text>
+          <ElementThumbnail element={SAMPLE_ELEMENTS[type]} size={isCompact ? 40 : 48} />
+          <Text variant="title">{t(`elementEditor.typeNames.${type}`)}</Text>
         </Tile>
       ))}
     </Row>

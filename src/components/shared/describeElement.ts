@@ -1,22 +1,49 @@
 import type { TFunction } from 'i18next';
-import type { JobElement } from '../../utils/api/generated/types.gen';
+import type { Flight, JobElement } from '../../utils/api/generated/types.gen';
 import { getContourBounds } from '../../utils/geometry/bounds';
 import type { Formatter } from '../../utils/i18n/createFormatter';
 import type { ElementOrder } from '../../utils/takeoff/takeoff';
 
-/** Returns the one-line size of a slab, such as 24' × 24' × 4". Other types have none. */
+function describeFlights(flights: Flight[], t: TFunction): string {
+  const riserCount = flights.reduce((sum, flight) => sum + flight.riserCount, 0);
+  const [flight] = flights;
+  return flight && flights.length === 1
+    ? t(`elementEditor.summary.${flight.supportType}`, { count: riserCount })
+    : t('elementEditor.summary.flights', { flightCount: flights.length, riserCount });
+}
+
+/** Returns the one-line size of an element, such as 24' × 24' × 4". */
 export function describeElement(
-  element: JobElement,
-  { areaSqFt }: ElementOrder,
-  formatter: Formatter,
+  { type, params }: JobElement,
+  { areaSqFt, volumeParts }: ElementOrder,
+  { formatArea, formatCompactLength, formatSectionLength }: Formatter,
   t: TFunction,
-): string | undefined {
-  if (element.type !== 'slab') return undefined;
-  const { minX, minY, maxX, maxY } = getContourBounds(element.params);
-  return t(`jobEditor.slabSummary.${element.params.shape}`, {
-    length: formatter.formatCompactLength(maxX - minX),
-    width: formatter.formatCompactLength(maxY - minY),
-    area: formatter.formatArea(areaSqFt).text,
-    thickness: formatter.formatSectionLength(element.params.thicknessIn),
-  });
+): string {
+  switch (type) {
+    case 'slab': {
+      const { minX, minY, maxX, maxY } = getContourBounds(params);
+      return t(`elementEditor.summary.${params.shape}`, {
+        length: formatCompactLength(maxX - minX),
+        width: formatCompactLength(maxY - minY),
+        area: formatArea(areaSqFt).text,
+        thickness: formatSectionLength(params.thicknessIn),
+      });
+    }
+    case 'foundation': {
+      const [perimeterFt = 0] = volumeParts.flatMap((part) =>
+        part.kind === 'footing' ? part.lengthFt : [],
+      );
+      return t(`elementEditor.summary.${params.wallHeightIn > 0 ? 'wall' : 'footing'}`, {
+        length: formatCompactLength(perimeterFt),
+      });
+    }
+    case 'steps':
+      return describeFlights(params.flights, t);
+    case 'pier':
+      return t('elementEditor.summary.piers', {
+        pierCount: params.pierCount,
+        size: formatSectionLength(params.sizeIn),
+        depth: formatCompactLength(params.depthFt),
+      });
+  }
 }

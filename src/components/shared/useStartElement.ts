@@ -4,13 +4,17 @@ import { selectElementNames } from '../../state/editor/editorSelectors';
 import { elementDraftChanged } from '../../state/editor/editorSlice';
 import { useAppStore } from '../../state/hooks';
 import { selectUnitSystem } from '../../state/settings/settingsSlice';
-import type { SlabShape } from '../../utils/api/generated/types.gen';
+import type { JobElement } from '../../utils/api/generated/types.gen';
 import { createUniqueName } from '../../utils/job/createUniqueName';
-import { createSlabDraft } from '../../utils/job/forms/elementDraft';
+import { createEmptyDraft } from '../../utils/job/forms/elementDraft';
 import type { RootNavigation } from '../navigation/routes';
 import { useServices } from './ServicesContext';
 
-type StartElement = (options: { jobId: string; shape: SlabShape; isShortcut: boolean }) => void;
+type StartElement = (options: {
+  jobId: string;
+  type: JobElement['type'];
+  isShortcut: boolean;
+}) => void;
 
 /** Returns a function that creates the draft of a new element and opens its editor. */
 export function useStartElement(): StartElement {
@@ -19,13 +23,16 @@ export function useStartElement(): StartElement {
   const navigation = useNavigation<RootNavigation>();
   const services = useServices();
 
-  return ({ jobId, shape, isShortcut }) => {
+  return ({ jobId, type, isShortcut }) => {
     const state = store.getState();
-    const draft = createSlabDraft({
+    const draft = createEmptyDraft({
       id: services.generateId(),
       jobId,
-      name: createUniqueName(t('jobEditor.slabName'), selectElementNames(state, jobId)),
-      shape,
+      name: createUniqueName(
+        t(`elementEditor.typeNames.${type}`),
+        selectElementNames(state, jobId),
+      ),
+      type,
       unitSystem: selectUnitSystem(state),
     });
     store.dispatch(elementDraftChanged(draft));

@@ -6,14 +6,14 @@ import type { Drawing, DrawingContext } from './drawing';
 import { createUniformMargins, fitFrame } from './frame';
 import { createLabel } from './labels';
 import { drawContour, drawFill } from './outlines';
-import { SAMPLE_CONTOURS } from './sampleContours';
+import { SAMPLE_L_CONTOUR } from './sampleElements';
 
 /** The space around the outline and its dimensions, as a fraction of the viewport's height. */
 const PADDING_RATIO = 0.14;
 
 /** An L-shaped slab whose overall length and width are still unknown. */
 export function drawEmptyPlan(context: DrawingContext): Drawing {
-  const contour = SAMPLE_CONTOURS.lShape;
+  const contour = SAMPLE_L_CONTOUR;
   const bounds = getContourBounds(contour);
   const paddingPt = context.viewport.heightPt * PADDING_RATIO;
   const dimensionMarginPt = DIMENSION_MARGIN_PT + paddingPt / 2;

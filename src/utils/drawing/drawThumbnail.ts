@@ -1,10 +1,4 @@
-import type {
-  Flight,
-  FoundationParams,
-  JobElement,
-  PierParams,
-  SlabShape,
-} from '../api/generated/types.gen';
+import type { FoundationParams, JobElement, PierParams } from '../api/generated/types.gen';
 import { getEdgeBounds } from '../geometry/bounds';
 import { listEdges, type Contour } from '../geometry/contour';
 import { createCircleContour, createRectangleContour } from '../geometry/shapes';
@@ -13,8 +7,8 @@ import { INCHES_PER_FOOT } from '../units/nanometers';
 import type { Drawing } from './drawing';
 import { createUniformMargins, fitFrame, type Frame } from './frame';
 import { drawContour } from './outlines';
-import { SAMPLE_CONTOURS } from './sampleContours';
 import { drawThickenedEdges } from './slab/thickenedEdges';
+import { createFlightProfile } from './steps/flightProfile';
 
 /** The margin on each side, as a fraction of the thumbnail's size. */
 const MARGIN_RATIO = 0.18;
@@ -53,21 +47,6 @@ function drawFoundation(params: FoundationParams, sizePt: number): Drawing {
   };
 }
 
-/** The side view, rising to the right. */
-function createFlightProfile(flight: Flight): Contour {
-  const riserFt = flight.riserHeightIn / INCHES_PER_FOOT;
-  const treadFt = flight.treadDepthIn / INCHES_PER_FOOT;
-  const runFt = flight.riserCount * treadFt + flight.landingLengthFt;
-  const stepPoints = Array.from({ length: flight.riserCount }, (_, stepIndex) => [
-    { x: stepIndex * treadFt, y: stepIndex * riserFt },
-    { x: stepIndex * treadFt, y: (stepIndex + 1) * riserFt },
-  ]).flat();
-  return {
-    outline: [...stepPoints, { x: runFt, y: flight.riserCount * riserFt }, { x: runFt, y: 0 }],
-    arcs: [],
-  };
-}
-
 /** A job stores no pier positions, so up to six sections stand in two rows. */
 function createPierSections({ pierCount, shape, sizeIn }: PierParams): Contour[] {
   const sizeFt = sizeIn / INCHES_PER_FOOT;
@@ -83,10 +62,6 @@ function createPierSections({ pierCount, shape, sizeIn }: PierParams): Contour[]
       ? createCircleContour(position, sizeFt)
       : createRectangleContour(position, sizeFt, sizeFt);
   });
-}
-
-export function drawShapeThumbnail(shape: SlabShape, sizePt: number): Drawing {
-  return drawSolids([SAMPLE_CONTOURS[shape]], sizePt);
 }
 
 export function drawElementThumbnail(element: JobElement, sizePt: number): Drawing {

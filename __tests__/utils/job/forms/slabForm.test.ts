@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import type { JobElement, SlabShape } from '../../../../src/utils/api/generated/types.gen';
 import {
   createDraftFromElement,
-  createSlabDraft,
+  createEmptyDraft,
 } from '../../../../src/utils/job/forms/elementDraft';
 import { setFieldInput } from '../../../../src/utils/job/forms/fieldPath';
 import { readSlabDraft } from '../../../../src/utils/job/forms/slab/readSlabDraft';
@@ -42,7 +42,7 @@ function createSidesForm(lengthsFt: number[], turn: 'left' | 'right' = 'left') {
 
 function readForm(form: SlabForm) {
   const names = { id: ID, jobId: ID, name: 'Slab' };
-  const draft = createSlabDraft({ ...names, shape: 'rectangle', unitSystem: 'imperial' });
+  const draft = createEmptyDraft({ ...names, type: 'slab', unitSystem: 'imperial' });
   return readSlabDraft({ ...draft, form });
 }
 

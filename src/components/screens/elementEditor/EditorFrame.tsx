@@ -1,23 +1,26 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
+import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
 import { upsertElement } from '../../../utils/job/upsertElement';
 import { validateJobLimits } from '../../../utils/takeoff/validateJobLimits';
 import { KeypadFormLayout } from '../../shared/form/KeypadFormLayout';
 import type { KeypadForm } from '../../shared/form/useKeypadForm';
+import { PourPicker } from '../../shared/PourPicker';
 import { useServices } from '../../shared/ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Snackbar } from '../../ui/Snackbar';
 import { Column } from '../../ui/Stack';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import type { EditorActions } from './editorProps';
 import { OrderBar } from './OrderBar';
 
 interface EditorFrameProps {
-  title: string;
+  draft: ElementDraft;
   job: Job;
   /** Null while the form has an error. */
   element: JobElement | null;
@@ -29,7 +32,7 @@ interface EditorFrameProps {
 
 /** What every element editor shares: the header with Done, the drawing, the order and the keypad. */
 export function EditorFrame({
-  title,
+  draft,
   job,
   element,
   actions,
@@ -41,6 +44,9 @@ export function EditorFrame({
   const { formatCount } = useFormatter();
   const { haptics } = useServices();
   const [refusal, setRefusal] = useState<{ element: JobElement; message: string } | null>(null);
+
+  const { undoOffer } = actions;
+  const hasPourChoice = job.elements.some(({ id }) => id !== draft.id);
 
   function commitElement(): void {
     if (!element) {
@@ -59,7 +65,7 @@ export function EditorFrame({
 
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={actions.onBack}>
+      <ScreenHeader title={draft.name} onBack={actions.onBack}>
         <Button variant="text" label={t('common.done')} onPress={commitElement} />
       </ScreenHeader>
       {refusal?.element === element && (
@@ -71,15 +77,34 @@ export function EditorFrame({
         keypadForm={keypadForm}
         renderDrawing={renderDrawing}
         renderFooter={(bottomInset) => (
-          <OrderBar
-            job={job}
-            element={element}
-            isIncomplete={keypadForm.isIncomplete}
-            bottomInset={bottomInset}
-          />
+          <>
+            {undoOffer && (
+              <Snackbar
+                message={t('elementEditor.removed', { name: undoOffer.entryName })}
+                onUndo={undoOffer.onUndo}
+                onDismiss={undoOffer.onDismiss}
+              />
+            )}
+            <OrderBar
+              job={job}
+              element={element}
+              isIncomplete={keypadForm.isIncomplete}
+              bottomInset={bottomInset}
+            />
+          </>
         )}
       >
         {children}
+        {hasPourChoice && (
+          <PourPicker
+            label={t(
+              draft.type === 'foundation' ? 'elementEditor.footingPour' : 'elementEditor.pour',
+            )}
+            job={job}
+            value={draft.pourNumber}
+            onChange={(pourNumber) => actions.onChange({ ...draft, pourNumber })}
+          />
+        )}
       </KeypadFormLayout>
     </Screen>
   );

@@ -4,8 +4,12 @@ import { elementDraftChanged, elementDraftDiscarded } from '../../../state/edito
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectJob } from '../../../state/jobs/jobSelectors';
 import { elementCommitted } from '../../../state/jobs/jobsSlice';
+import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
 import type { RootScreenProps } from '../../navigation/routes';
+import { FoundationEditor } from '../foundationEditor/FoundationEditor';
+import { PierEditor } from '../pierEditor/PierEditor';
 import { SlabEditor } from '../slabEditor/SlabEditor';
+import { StepsEditor } from '../stepsEditor/StepsEditor';
 import type { EditorActions } from './editorProps';
 
 /** Returns the last defined `value`, so that the editor stays drawn while it slides away. */
@@ -23,6 +27,9 @@ export function ElementEditorScreen({
   const dispatch = useAppDispatch();
   const draft = useLastDefined(useAppSelector((state) => selectElementDraft(state, elementId)));
   const job = useAppSelector((state) => draft && selectJob(state, draft.jobId));
+  const [removal, setRemoval] = useState<{ previous: ElementDraft; entryName: string } | null>(
+    null,
+  );
   const isEdited = draft?.isEdited;
 
   useEffect(() => {
@@ -32,14 +39,39 @@ export function ElementEditorScreen({
 
   if (!draft || !job) return null;
 
+  function changeDraft(nextDraft: ElementDraft): void {
+    setRemoval(null);
+    dispatch(elementDraftChanged({ ...nextDraft, isEdited: true }));
+  }
+
   const actions: EditorActions = {
-    onChange: (nextDraft) => dispatch(elementDraftChanged({ ...nextDraft, isEdited: true })),
+    onChange: changeDraft,
+    onRemove: (nextDraft, entryName) => {
+      changeDraft(nextDraft);
+      setRemoval({ previous: draft, entryName });
+    },
+    undoOffer: removal && {
+      entryName: removal.entryName,
+      onUndo: () => changeDraft(removal.previous),
+      onDismiss: () => setRemoval(null),
+    },
     onBack: () => navigation.goBack(),
     onCommit: (element) => {
+      // A second tap can arrive while the screen slides away.
+      if (!navigation.isFocused()) return;
       dispatch(elementCommitted({ jobId: job.id, element }));
       if (isShortcut) navigation.replace('Results', { jobId: job.id });
       else navigation.goBack();
     },
   };
-  return <SlabEditor draft={draft} job={job} actions={actions} />;
+  switch (draft.type) {
+    case 'slab':
+      return <SlabEditor draft={draft} job={job} actions={actions} />;
+    case 'foundation':
+      return <FoundationEditor draft={draft} job={job} actions={actions} />;
+    case 'steps':
+      return <StepsEditor draft={draft} job={job} actions={actions} />;
+    case 'pier':
+      return <PierEditor draft={draft} job={job} actions={actions} />;
+  }
 }

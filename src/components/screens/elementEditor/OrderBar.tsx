@@ -1,11 +1,16 @@
+import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
+import type { Formatter } from '../../../utils/i18n/createFormatter';
+import { getPourName } from '../../../utils/job/pours';
 import { upsertElement } from '../../../utils/job/upsertElement';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
+import type { Order } from '../../../utils/takeoff/takeoff';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
+import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 
@@ -26,40 +31,76 @@ interface OrderBarProps {
   bottomInset: number;
 }
 
-/** The order of the element's pour, with the element as it is being typed. */
+interface OrderSummary {
+  headline: { value: string; unit: string };
+  details: string[];
+}
+
+/** One pour headlines its order. An element in two pours headlines its own exact volume. */
+function summarizeOrder(
+  job: Job,
+  order: Order,
+  elementId: string,
+  t: TFunction,
+  { formatArea, formatOrderedVolume, formatVolume }: Formatter,
+): OrderSummary {
+  const own = order.elements.find((element) => element.elementId === elementId);
+  const pours = order.pours.filter(({ elementIds }) => elementIds.includes(elementId));
+  const exact = formatVolume(own?.exactYd ?? 0);
+  const [pour] = pours;
+
+  if (!pour || pours.length > 1) {
+    return {
+      headline: { value: exact.value, unit: t('elementEditor.exact', { unit: exact.unit }) },
+      details: pours.map(({ pourNumber, orderedYd }) =>
+        t('elementEditor.pourOrder', {
+          pour: getPourName(job, pourNumber, t),
+          ordered: formatOrderedVolume(orderedYd).value,
+        }),
+      ),
+    };
+  }
+  const { value, unit } = formatOrderedVolume(pour.orderedYd);
+  const unitKey = pour.elementIds.length > 1 ? 'pourToOrder' : 'toOrder';
+  const detail = own?.areaSqFt
+    ? t('elementEditor.slabDetail', { area: formatArea(own.areaSqFt).text, exact: exact.value })
+    : t('elementEditor.exactDetail', { exact: exact.value });
+  return { headline: { value, unit: t(`elementEditor.${unitKey}`, { unit }) }, details: [detail] };
+}
+
+/** The order of the element's pours, with the element as it is being typed. */
 export function OrderBar({ job, element, isIncomplete, bottomInset }: OrderBarProps): ReactElement {
   const { t } = useTranslation();
-  const { formatArea, formatOrderedVolume, formatVolume } = useFormatter();
-  const order = useMemo(
-    () => element && calculateOrder(upsertElement(job, element)),
-    [job, element],
-  );
-  const own = order?.elements.find(({ elementId }) => elementId === element?.id);
-  const pour = order?.pours.find(({ pourNumber }) => pourNumber === element?.pourNumber);
-  const { value, unit } = formatOrderedVolume(pour?.orderedYd ?? 0);
+  const formatter = useFormatter();
+  const summary = useMemo(() => {
+    if (!element) return null;
+    const order = calculateOrder(upsertElement(job, element));
+    return summarizeOrder(job, order, element.id, t, formatter);
+  }, [job, element, t, formatter]);
 
-  const detail = own
-    ? t('elementEditor.slabDetail', {
-        area: formatArea(own.areaSqFt).text,
-        exact: formatVolume(own.exactYd).value,
-      })
-    : t(isIncomplete ? 'elementEditor.incomplete' : 'elementEditor.invalid');
-  const isShared = pour !== undefined && pour.elementIds.length > 1;
+  const { headline, details } = summary ?? {
+    headline: {
+      value: '–',
+      unit: t('elementEditor.toOrder', { unit: formatter.formatVolume(0).unit }),
+    },
+    details: [t(isIncomplete ? 'elementEditor.incomplete' : 'elementEditor.invalid')],
+  };
 
   return (
     <Bar role="status" style={{ paddingBottom: 6 + bottomInset }}>
       <QuantityText
         variant="heading"
-        color={pour ? 'canvasLine' : 'canvasMuted'}
+        color={summary ? 'canvasLine' : 'canvasMuted'}
         unitColor="canvasMuted"
-        quantity={{
-          value: pour ? value : '–',
-          unit: t(isShared ? 'elementEditor.pourToOrder' : 'elementEditor.toOrder', { unit }),
-        }}
+        quantity={headline}
       />
-      <Text variant="caption" color="canvasMuted" align="right">
-        {detail}
-      </Text>
+      <Column flex={1}>
+        {details.map((detail, index) => (
+          <Text key={index} variant="caption" color="canvasMuted" align="right" numberOfLines={2}>
+            {detail}
+          </Text>
+        ))}
+      </Column>
     </Bar>
   );
 }

@@ -8,7 +8,7 @@ import { FieldGroup, NumberFieldRow } from '../../shared/form/NumberFieldRow';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { EntryHeader } from '../elementEditor/EntryHeader';
-import type { SectionProps } from './sectionProps';
+import type { ListSectionProps } from './sectionProps';
 
 const FIELD_NAMES = {
   rectangle: { size: ['length', 'width'], position: ['left', 'bottom'] },
@@ -53,7 +53,7 @@ function CutoutFields({ index, shape, onRemove }: CutoutFieldsProps): ReactEleme
   );
 }
 
-export function CutoutsSection({ form, onChange }: SectionProps): ReactElement {
+export function CutoutsSection({ form, onChange, onRemove }: ListSectionProps): ReactElement {
   const { t } = useTranslation();
   const { focusField, blurField } = useKeypadFormContext();
   const { cutouts } = form;
@@ -72,7 +72,10 @@ export function CutoutsSection({ form, onChange }: SectionProps): ReactElement {
           shape={shape}
           onRemove={() => {
             blurField();
-            onChange({ ...form, cutouts: removeAt(cutouts, index) });
+            onRemove(
+              { ...form, cutouts: removeAt(cutouts, index) },
+              t('slabEditor.cutout', { number: index + 1 }),
+            );
           }}
         />
       ))}

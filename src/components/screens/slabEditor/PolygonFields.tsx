@@ -20,15 +20,20 @@ import { useFormatter } from '../../ui/FormatterContext';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EntryRow } from '../elementEditor/EntryRow';
 import { LegRow } from '../elementEditor/LegRow';
-import type { SectionProps } from './sectionProps';
+import type { ListSectionProps } from './sectionProps';
 
 /** Two sides and the closing one make a triangle. */
 const MIN_POINT_COUNTS = { sides: 2, corners: 3 };
 
-export function PolygonFields({ form, params, onChange }: SectionProps): ReactElement {
+export function PolygonFields({
+  form,
+  params,
+  onChange,
+  onRemove,
+}: ListSectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatPlanLength } = useFormatter();
-  const { focusField, blurField, isIncomplete } = useKeypadFormContext();
+  const { focusField, blurField, fields } = useKeypadFormContext();
   const { size } = form;
   const { pointEntry } = size;
   const pointCount = getPointCount(size);
@@ -51,7 +56,8 @@ export function PolygonFields({ form, params, onChange }: SectionProps): ReactEl
       isDestructive: true,
       onPress: () => {
         blurField();
-        onChange(removePoint(form, index));
+        const nameKey = pointEntry === 'sides' ? 'slabEditor.side' : 'slabEditor.corner';
+        onRemove(removePoint(form, index), t(nameKey, { number: index + 1 }));
       },
     };
     return [
@@ -62,7 +68,11 @@ export function PolygonFields({ form, params, onChange }: SectionProps): ReactEl
 
   function describeClosing(): string {
     if (pointEntry === 'corners') return t('slabEditor.cornersHint');
-    if (isIncomplete) return t('slabEditor.sidesHint');
+    const isMeasured = Object.entries(fields).every(
+      ([path, { rule, value }]) =>
+        !path.startsWith('size.sides') || rule.range.safeParse(value).success,
+    );
+    if (!isMeasured) return t('slabEditor.sidesHint');
     const closingEdge = listEdges(params)[pointCount];
     return closingEdge
       ? t('slabEditor.closingSide', { length: formatPlanLength(closingEdge.lengthFt) })

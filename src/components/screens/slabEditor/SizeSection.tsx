@@ -8,7 +8,7 @@ import { useKeypadFormContext } from '../../shared/form/KeypadFormContext';
 import { FieldGroup, NumberFieldRow } from '../../shared/form/NumberFieldRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { PolygonFields } from './PolygonFields';
-import type { SectionProps } from './sectionProps';
+import type { ListSectionProps } from './sectionProps';
 
 const FIELD_ROWS = {
   rectangle: [['length', 'width', 'thickness']],
@@ -20,7 +20,8 @@ const FIELD_ROWS = {
   polygon: [['thickness']],
 } as const;
 
-export function SizeSection({ form, params, onChange }: SectionProps): ReactElement {
+export function SizeSection(props: ListSectionProps): ReactElement {
+  const { form, onChange } = props;
   const { t } = useTranslation();
   const { focusFirstEmptyField } = useKeypadFormContext();
   const { shape } = form.size;
@@ -41,7 +42,7 @@ export function SizeSection({ form, params, onChange }: SectionProps): ReactElem
         value={shape}
         onChange={selectShape}
       />
-      {shape === 'polygon' && <PolygonFields form={form} params={params} onChange={onChange} />}
+      {shape === 'polygon' && <PolygonFields {...props} />}
       <FieldGroup fields={[{ path: OUTLINE_PATH, label: t('slabEditor.outline') }]} />
       {FIELD_ROWS[shape].map((names) => (
         <NumberFieldRow

@@ -25,6 +25,8 @@ export function SlabEditor({ draft, job, actions }: EditorProps<'slab'>): ReactE
   const { form } = draft;
   const reading = useMemo(() => readSlabDraft(draft), [draft]);
   const onChange = (nextForm: SlabForm): void => actions.onChange({ ...draft, form: nextForm });
+  const onRemove = (nextForm: SlabForm, entryName: string): void =>
+    actions.onRemove({ ...draft, form: nextForm }, entryName);
   const keypadForm = useKeypadForm({
     form,
     state: reading,
@@ -34,7 +36,7 @@ export function SlabEditor({ draft, job, actions }: EditorProps<'slab'>): ReactE
   const [section, openSection] = useOpenSection(keypadForm, 'size');
   const [edgeTool, setEdgeTool] = useState<EdgeTool>('thickened');
 
-  const sectionProps = { form, params: reading.params, onChange };
+  const sectionProps = { form, params: reading.params, onChange, onRemove };
   const sections = [
     { name: 'rebar', content: <RebarSection {...sectionProps} /> },
     {
@@ -47,7 +49,7 @@ export function SlabEditor({ draft, job, actions }: EditorProps<'slab'>): ReactE
 
   return (
     <EditorFrame
-      title={draft.name}
+      draft={draft}
       job={job}
       element={reading.element}
       actions={actions}

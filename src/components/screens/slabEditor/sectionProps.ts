@@ -7,3 +7,7 @@ export interface SectionProps {
   params: SlabParams;
   onChange: (form: SlabForm) => void;
 }
+
+export interface ListSectionProps extends SectionProps {
+  onRemove: (form: SlabForm, entryName: string) => void;
+}
