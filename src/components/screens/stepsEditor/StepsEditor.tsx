@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_LIST_LENGTH, removeAt, replaceAt } from '../../../utils/job/forms/lists';
 import { appendFlight } from '../../../utils/job/forms/steps/createStepsForm';
@@ -74,16 +74,17 @@ export function StepsEditor({ draft, job, actions }: EditorProps<'steps'>): Reac
           );
         }
         return (
-          <Fragment key={index}>
-            {flights.length > 1 && (
-              <EntryHeader name={name} onRemove={() => removeFlight(index, name)} />
-            )}
-            <FlightFields
-              flight={flightForm}
-              flightIndex={index}
-              onChange={(flight) => onChange({ flights: replaceAt(form.flights, index, flight) })}
-            />
-          </Fragment>
+          <FlightFields
+            key={index}
+            header={
+              flights.length > 1 && (
+                <EntryHeader name={name} onRemove={() => removeFlight(index, name)} />
+              )
+            }
+            flight={flightForm}
+            flightIndex={index}
+            onChange={(flight) => onChange({ flights: replaceAt(form.flights, index, flight) })}
+          />
         );
       })}
       <AdviceList element={reading.element} />

@@ -40,6 +40,13 @@ function drawGround(underside: readonly Point[], pointsPerFoot: number): LineSet
   return { type: 'lineSet', layer: 'grade', lines };
 }
 
+/** The top of a solid flight's base, from which the rise is measured. */
+function drawBaseLine(flight: Flight): LineSetEntity[] {
+  if (flight.supportType !== 'solid' || flight.baseThicknessIn === 0) return [];
+  const line = { start: { x: 0, y: 0 }, end: { x: -measureFlight(flight).lengthFt, y: 0 } };
+  return [{ type: 'lineSet', layer: 'hidden', targetId: 'baseThicknessIn', lines: [line] }];
+}
+
 /**
  * Draws the flight descending to the right, which leaves its notes clear of the concrete. A NaN in
  * `flight` is labeled as unknown. Target IDs are the keys of `Flight`.
@@ -55,6 +62,7 @@ export function drawFlightSection(flight: Flight, context: DrawingContext): Draw
     entities: [
       drawGround(listUndersidePoints(drawn).map(mirrorPoint), frame.pointsPerFoot),
       { type: 'region', layer: 'concrete', contours: [contour] },
+      ...drawBaseLine(drawn),
       drawContour(contour, isComplete ? 'outline' : 'incompleteOutline'),
       ...drawFlightAnnotations(section, frame, context),
     ],

@@ -70,7 +70,9 @@ export function drawFlightAnnotations(
   const { entered, drawn, bounds } = section;
   const { riseFt, runFt, lengthFt, baseFt } = measureFlight(drawn);
   const enteredExtent = measureFlight(entered);
-  const layout = createAnnotationLayout(frame, []);
+  // The dimensions stay left of the column of notes.
+  const maxX = bounds.maxX + PLAIN_MARGIN_PT / frame.pointsPerFoot;
+  const layout = createAnnotationLayout({ ...frame, bounds: { ...frame.bounds, maxX } }, []);
   const formatLength = (sizeFt: number): string =>
     formatSize(sizeFt, context.formatter.formatPlanLength, context);
 

@@ -8,7 +8,7 @@ export const pierEditor = {
   rebar: 'Rebar',
   verticalBarCount: 'Verticals',
   tieSpacing: 'Tie spacing',
-  cageHint: 'Bars are per pier and stay {{cover}} inside the concrete. Ties are {{barSize}}.',
+  cageHint: 'Per pier, with {{barSize}} ties and {{cover}} of cover.',
   labels: {
     unknownPiers: '? piers',
     piers_one: '{{count}} pier',

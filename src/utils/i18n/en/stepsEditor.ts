@@ -13,8 +13,8 @@ export const stepsEditor = {
   support: 'How it is poured',
   supportTypes: { solid: 'Solid', onGrade: 'On grade' },
   supportHints: {
-    solid: 'Concrete all the way down, under the steps and the landing.',
-    onGrade: 'Poured over packed fill. The landing is only as thick as the base.',
+    solid: 'Concrete all the way down, landing included.',
+    onGrade: 'Over packed fill. The base sets the thickness.',
   },
   totalRise: 'Total rise',
   totalRun: 'Total run',
