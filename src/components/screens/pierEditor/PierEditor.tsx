@@ -43,9 +43,9 @@ export function PierEditor({ draft, job, actions }: EditorProps<'pier'>): ReactE
       />
       <NumberFieldRow
         fields={[
-          { path: 'pierCount', label: t('pierEditor.pierCount') },
-          { path: 'depthFt', label: t('pierEditor.depth') },
-          { path: 'sizeIn', label: t(`pierEditor.size.${form.shape}`) },
+          { path: 'pierCount', label: t('pierEditor.pierCount'), flex: 4 },
+          { path: 'depthFt', label: t('pierEditor.depth'), flex: 5 },
+          { path: 'sizeIn', label: t(`pierEditor.size.${form.shape}`), flex: 6 },
         ]}
       />
       <CageFields form={form} onChange={onChange} />
