@@ -13,8 +13,11 @@ async function enterOneYard(page: Page): Promise<void> {
   await pressKeys(page, '9', 'Next', '9', 'Next', '4');
 }
 
-function readStoredJobs(page: Page): Promise<string | null> {
-  return page.evaluate(() => localStorage.getItem('persist:jobs'));
+function readStoredDraft(page: Page): Promise<unknown> {
+  return page.evaluate(() => {
+    const { draft } = JSON.parse(localStorage.getItem('persist:jobs') ?? '{}');
+    return JSON.parse(draft);
+  });
 }
 
 test.beforeEach(async ({ page }) => {
@@ -48,9 +51,8 @@ test('gives no figure for a depth above the range', async ({ page }) => {
 
 test('leaves the draft unchanged', async ({ page }) => {
   await seedJob(page, JOB);
-  const expectedJobs = await readStoredJobs(page);
   await enterOneYard(page);
   await tapButton(page, /^Waste,/);
   await pressKeys(page, '0', 'Back');
-  expect(await readStoredJobs(page)).toBe(expectedJobs);
+  expect(await readStoredDraft(page)).toEqual(JOB);
 });

@@ -35,6 +35,17 @@ test('moves an element to an existing pour', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Front steps,.*Pour\s2/ })).toBeVisible();
 });
 
+test('keeps the new pour when an unfinished edit is committed', async ({ page }) => {
+  await seedRanch(page, 'JobEditor');
+  await tapButton(page, /^Garage slab,/);
+  await tapButton(page, /^Length,/);
+  await pressKeys(page, '3', '0', 'Back');
+  await chooseElementAction(page, 'Garage slab', 'New pour');
+  await tapButton(page, /^Garage slab,/);
+  await tapButton(page, 'Done');
+  await expect(page.getByRole('button', { name: /^Garage slab,.*Pour\s4/ })).toBeVisible();
+});
+
 test('shows the name, date and mix of a pour on Results', async ({ page }) => {
   await seedRanch(page, 'Results');
   await tapButton(page, /^Edit Pour 1,/);

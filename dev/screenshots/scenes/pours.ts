@@ -16,6 +16,18 @@ export async function showJobEditor(page: Page): Promise<void> {
   await seedRanch(page, 'JobEditor', PLAN);
 }
 
+export async function showPourList(page: Page): Promise<void> {
+  await showJobEditor(page);
+  await page.getByText('Garage and steps').scrollIntoViewIfNeeded();
+}
+
+export async function showUnfinishedEdit(page: Page): Promise<void> {
+  await showJobEditor(page);
+  await tapButton(page, /^Garage slab,/);
+  await tapButton(page, /^Length,/);
+  await pressKeys(page, '3', 'Back', 'Back');
+}
+
 export async function showMoveElement(page: Page): Promise<void> {
   await showJobEditor(page);
   await tapButton(page, 'More for Front steps');

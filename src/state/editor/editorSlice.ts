@@ -66,7 +66,11 @@ export const editorSlice = createSlice({
       })
       .addCase(elementPourChanged, (state, { payload }) => {
         const draft = state.elementDrafts.find(({ id }) => id === payload.elementId);
-        if (draft) draft.pourNumber = payload.pourNumber;
+        if (!draft) return;
+        if (draft.type === 'foundation' && draft.form.wallPourNumber === draft.pourNumber) {
+          draft.form.wallPourNumber = null;
+        }
+        draft.pourNumber = payload.pourNumber;
       })
       .addCase(elementRenamed, (state, { payload }) => {
         const draft = state.elementDrafts.find(({ id }) => id === payload.elementId);

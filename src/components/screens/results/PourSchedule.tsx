@@ -9,9 +9,13 @@ import { QuantityText } from '../../ui/QuantityText';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useScaledWindowWidth } from '../../ui/useTextScale';
 import { OrderFigures } from './OrderFigures';
 import { PourDetailsLink } from './PourDetailsLink';
 import { TruckLoads } from './TruckLoads';
+
+/** Below this scaled width, a full-size volume would truncate the name beside it. */
+const COMPACT_WINDOW_WIDTH = 310;
 
 interface PourScheduleProps {
   job: Job;
@@ -33,6 +37,7 @@ export function PourSchedule({
 }: PourScheduleProps): ReactElement {
   const { t } = useTranslation();
   const { formatOrderedVolume } = useFormatter();
+  const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   const title = t('results.order.title');
 
   return (
@@ -63,7 +68,7 @@ export function PourSchedule({
                 style={{ justifyContent: 'center' }}
               >
                 <QuantityText
-                  variant="heading"
+                  variant={isCompact ? 'number' : 'heading'}
                   color="canvasLine"
                   unitColor="canvasMuted"
                   quantity={volume}
