@@ -147,7 +147,7 @@ describe('control joints', () => {
 describe('diagonals', () => {
   test('rounds the diagonal of 30 × 20 ft to 36 ft 11/16 in', () => {
     expect(listDiagonals(createRectangleSlab(30, 20).params)).toEqual([
-      { cornerIndex: 2, lengthFt: 6923 / 192 },
+      { cornerIndex: 2, spanXFt: 30, spanYFt: 20, lengthFt: 6923 / 192 },
     ]);
   });
 

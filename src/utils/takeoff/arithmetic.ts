@@ -13,6 +13,10 @@ export function convertDecimalToFraction(value: number): Fraction {
   return new Fraction(BigInt(Math.round(value * DECIMAL_SCALE)), BigInt(DECIMAL_SCALE));
 }
 
+export function addPercent(value: Fraction, percent: number): Fraction {
+  return value.mul(convertDecimalToFraction(percent).div(100).add(1));
+}
+
 /** The exact product of integers. Products of lengths in nanometers exceed 2^53. */
 export function multiplyIntegers(...factors: number[]): Fraction {
   return new Fraction(factors.reduce((product, factor) => product * BigInt(factor), 1n));

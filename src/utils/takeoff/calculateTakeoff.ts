@@ -2,11 +2,11 @@ import type { Job, JobElement } from '../api/generated/types.gen';
 import { calculateOrder } from './calculateOrder';
 import { calculateFoundationMaterials } from './foundation/foundationMaterials';
 import { listBarSets } from './listBarSets';
-import { NO_MATERIALS, sumMaterials, type ElementMaterials } from './materials';
+import { NO_MATERIALS, sumMaterials } from './materials';
 import { countBars, MAX_BAR_COUNT, type BarSet } from './rebar/barSet';
 import { calculateRebar, groupBarsByRole } from './rebar/rebarTakeoff';
 import { calculateSlabMaterials } from './slab/slabMaterials';
-import type { Takeoff } from './takeoff';
+import type { ElementMaterials, Takeoff } from './takeoff';
 
 function calculateElementMaterials({ type, params }: JobElement): ElementMaterials {
   switch (type) {

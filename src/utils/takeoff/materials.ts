@@ -5,11 +5,15 @@ import {
   NM_PER_FOOT,
 } from '../units/nanometers';
 import { sumBy } from './arithmetic';
-import type { BoardName, ElementDetails, FormBoard, Materials } from './takeoff';
-
-export interface ElementMaterials extends Materials {
-  details: ElementDetails;
-}
+import { groupBy } from './groupBy';
+import type {
+  BoardName,
+  BoltLayout,
+  ElementMaterials,
+  FormBoard,
+  FormRun,
+  Materials,
+} from './takeoff';
 
 /** One face of formwork. */
 export interface FormFace {
@@ -17,7 +21,9 @@ export interface FormFace {
   depthIn: number;
 }
 
-export const NO_MATERIALS: Materials = {
+export const NO_MATERIALS: Omit<ElementMaterials, 'details'> = {
+  formRuns: [],
+  bolts: null,
   formBoardFt: 0,
   formBoards: [],
   stakeCount: 0,
@@ -40,7 +46,7 @@ const BOARDS: { boardName: BoardName; nominalWidthIn: number }[] = [
   { boardName: '2x12', nominalWidthIn: 12 },
 ];
 const COURSE_DEPTH_NM = NM_PER_FOOT;
-const BOLTS_PER_SILL_JOINT = 2;
+export const BOLTS_PER_SILL_JOINT = 2;
 
 function selectBoardName(depthNm: number): BoardName {
   const board = BOARDS.find(({ nominalWidthIn }) => convertInchesToNm(nominalWidthIn) >= depthNm);
@@ -65,26 +71,46 @@ function sumFormBoards(
 }
 
 /** Each face takes one course of boards per 12 in of depth. */
+function createFormRun({ lengthNm, depthIn }: FormFace): FormRun {
+  const depthNm = convertInchesToNm(depthIn);
+  const courseCount = Math.ceil(depthNm / COURSE_DEPTH_NM);
+  return {
+    boardName: selectBoardName(depthNm),
+    depthIn,
+    faceLengthFt: convertNmToFeet(lengthNm),
+    courseCount,
+    lengthFt: convertNmToFeet(lengthNm * courseCount),
+  };
+}
+
 export function calculateFormBoards(
   faces: readonly FormFace[],
-): Pick<Materials, 'formBoardFt' | 'formBoards'> {
-  return sumFormBoards(
-    faces.map(({ lengthNm, depthIn }) => {
-      const depthNm = convertInchesToNm(depthIn);
-      const courseCount = Math.ceil(depthNm / COURSE_DEPTH_NM);
-      return {
-        boardName: selectBoardName(depthNm),
-        lengthFt: convertNmToFeet(lengthNm * courseCount),
-      };
-    }),
+): Pick<ElementMaterials, 'formBoardFt' | 'formBoards' | 'formRuns'> {
+  const formRuns = Array.from(
+    groupBy(faces, (face) => face.depthIn),
+    ([depthIn, facesOfDepth]) =>
+      createFormRun({ depthIn, lengthNm: sumBy(facesOfDepth, (face) => face.lengthNm) }),
   );
+  return { ...sumFormBoards(formRuns), formRuns };
 }
 
 /** Bolts along `lengthNm` of sill, and two more at each corner or end (IRC R403.1.6). */
-export function countBolts(lengthNm: number, jointCount: number, spacingIn: number | null): number {
-  return spacingIn === null
-    ? 0
-    : Math.ceil(lengthNm / convertInchesToNm(spacingIn)) + BOLTS_PER_SILL_JOINT * jointCount;
+export function calculateBolts(
+  lengthNm: number,
+  jointCount: number,
+  spacingIn: number | null,
+): Pick<ElementMaterials, 'boltCount' | 'bolts'> {
+  if (spacingIn === null) {
+    return { boltCount: 0, bolts: null };
+  }
+  const bolts: BoltLayout = {
+    sillLengthFt: convertNmToFeet(lengthNm),
+    spacingIn,
+    spacedBoltCount: Math.ceil(lengthNm / convertInchesToNm(spacingIn)),
+    jointCount,
+    jointBoltCount: BOLTS_PER_SILL_JOINT * jointCount,
+  };
+  return { boltCount: bolts.spacedBoltCount + bolts.jointBoltCount, bolts };
 }
 
 export function sumMaterials(items: readonly Materials[]): Materials {

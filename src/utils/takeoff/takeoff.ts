@@ -7,6 +7,18 @@ export interface ConcreteQuantity {
   orderedYd: number;
 }
 
+/** The rectangles of a flight's side profile: a base, blocks of one tread by one riser, a landing. */
+export interface FlightProfile {
+  baseLengthFt: number;
+  baseThicknessIn: number;
+  blockCount: number;
+  treadDepthIn: number;
+  riserHeightIn: number;
+  landingLengthFt: number;
+  /** 0 for a flight on grade. */
+  landingHeightIn: number;
+}
+
 /** The dimensions that are multiplied for one term of an element's volume. */
 export type VolumeFormula =
   | { kind: 'slab'; areaSqFt: number; thicknessIn: number }
@@ -15,7 +27,7 @@ export type VolumeFormula =
   | { kind: 'edgeSlope'; lengthFt: number; extraDepthIn: number }
   | { kind: 'footing' | 'interiorFooting'; lengthFt: number; widthIn: number; depthIn: number }
   | { kind: 'wall'; lengthFt: number; heightIn: number; thicknessIn: number }
-  | { kind: 'flight'; flightIndex: number; widthFt: number; riserCount: number }
+  | ({ kind: 'flight'; flightIndex: number; widthFt: number; riserCount: number } & FlightProfile)
   | {
       kind: 'piers';
       pierCount: number;
@@ -96,6 +108,7 @@ export interface BarGroup {
   barCount: number;
   minLengthFt: number;
   maxLengthFt: number;
+  barSets: { lengthFt: number; barCount: number }[];
   lapCount: number;
   /** Includes laps. */
   totalLengthFt: number;
@@ -136,6 +149,31 @@ export interface FormBoard {
   lengthFt: number;
 }
 
+/** The form faces of one depth. `lengthFt` is `faceLengthFt` times `courseCount`. */
+export interface FormRun extends FormBoard {
+  depthIn: number;
+  faceLengthFt: number;
+  courseCount: number;
+}
+
+export interface BoltLayout {
+  sillLengthFt: number;
+  spacingIn: number;
+  spacedBoltCount: number;
+  /** Corners and free ends, or a slab's thickened edges. */
+  jointCount: number;
+  jointBoltCount: number;
+}
+
+/** The panels on one face of a wall run. */
+export interface PanelFace {
+  lengthFt: number;
+  isLaidFlat: boolean;
+  columnCount: number;
+  rowCount: number;
+  panelCount: number;
+}
+
 /** Materials other than concrete and rebar. Each is 0 where it does not apply. */
 export interface Materials {
   formBoardFt: number;
@@ -167,6 +205,8 @@ export interface ControlJointSummary {
 /** From corner 0 to corner `cornerIndex`, rounded to 1/16 in. */
 export interface Diagonal {
   cornerIndex: number;
+  spanXFt: number;
+  spanYFt: number;
   lengthFt: number;
 }
 
@@ -176,9 +216,7 @@ export interface SlabDetails {
   /** Includes the edges of cutouts. */
   formedLengthFt: number;
   formedEdgeCount: number;
-  thickEdgeLengthFt: number;
-  thickEdgeCount: number;
-  boltSpacingIn: number | null;
+  spacedStakeCount: number;
   gravelDepthIn: number;
   controlJoints: ControlJointSummary;
   diagonals: Diagonal[];
@@ -190,15 +228,21 @@ export interface FoundationDetails {
   runCount: number;
   cornerCount: number;
   freeEndCount: number;
-  boltSpacingIn: number | null;
+  /** One for each run. */
+  panelFaces: PanelFace[];
 }
 
 /** The rebar and forms of steps are not counted, so their zeros mean "not included". */
 export type ElementDetails = SlabDetails | FoundationDetails | { type: 'steps' | 'pier' };
 
-export interface ElementTakeoff extends ElementOrder, Materials {
-  barGroups: BarGroup[];
+export interface ElementMaterials extends Materials {
+  formRuns: FormRun[];
+  bolts: BoltLayout | null;
   details: ElementDetails;
+}
+
+export interface ElementTakeoff extends ElementOrder, ElementMaterials {
+  barGroups: BarGroup[];
 }
 
 export interface Takeoff extends Order, Materials {

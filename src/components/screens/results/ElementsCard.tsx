@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { JobElement } from '../../../utils/api/generated/types.gen';
+import type { Job } from '../../../utils/api/generated/types.gen';
 import type { Order } from '../../../utils/takeoff/takeoff';
-import { ElementThumbnail } from '../../drawing/ElementThumbnail';
-import { ROW_THUMBNAIL_SIZE, TakeoffRow } from '../../shared/TakeoffRow';
+import {
+  explainElementConcrete,
+  explainJobConcrete,
+} from '../../../utils/takeoff/working/explainConcrete';
 import { ListCard } from '../../ui/Card';
-import { useFormatter } from '../../ui/FormatterContext';
 import { describeElement } from '../../shared/describeElement';
+import { ElementRow } from './ElementRow';
 import { QuantityRow } from './QuantityRow';
+import { useWorkingContext } from './working/useWorkingContext';
 
 interface ElementsCardProps {
-  /** In the same order as `order.elements`. */
-  elements: readonly JobElement[];
+  job: Job;
   order: Order;
   onElementPress: (elementId: string) => void;
 }
 
-export function ElementsCard({ elements, order, onElementPress }: ElementsCardProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const total = formatter.formatOrderedVolume(order.orderedYd);
+export function ElementsCard({ job, order, onElementPress }: ElementsCardProps): ReactElement {
+  const context = useWorkingContext();
+  const { t, formatter } = context;
 
   function formatExact(exactYd: number): string {
     return t('results.elements.exact', { volume: formatter.formatVolume(exactYd).text });
@@ -28,26 +28,23 @@ export function ElementsCard({ elements, order, onElementPress }: ElementsCardPr
   return (
     <ListCard>
       {order.elements.map((elementOrder, index) => {
-        const element = elements[index];
+        const element = job.elements[index];
         if (!element) return null;
         const size = describeElement(element, elementOrder, formatter, t);
         return (
-          <TakeoffRow
+          <ElementRow
             key={element.id}
-            title={element.name}
+            element={element}
             subtitle={[size, formatExact(elementOrder.exactYd)].filter(Boolean).join('\n')}
-            thumbnail={<ElementThumbnail element={element} size={ROW_THUMBNAIL_SIZE} />}
-            volume={formatter.formatOrderedVolume(elementOrder.orderedYd)}
+            working={explainElementConcrete(order, elementOrder, context)}
             onPress={() => onElementPress(element.id)}
           />
         );
       })}
-      {elements.length > 1 && (
+      {job.elements.length > 1 && (
         <QuantityRow
-          label={t('results.elements.total')}
+          working={explainJobConcrete(job, order, context)}
           detail={t('results.elements.totalDetail', { exact: formatExact(order.exactYd) })}
-          value={total.value}
-          unit={total.unit}
         />
       )}
     </ListCard>

@@ -1,68 +1,25 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Materials } from '../../../utils/takeoff/takeoff';
-import { ListCard } from '../../ui/Card';
-import { useFormatter } from '../../ui/FormatterContext';
-import { SectionTitle } from '../../ui/SectionTitle';
-import { QuantityRow } from './QuantityRow';
+import type { ElementTakeoff } from '../../../utils/takeoff/takeoff';
+import { listMaterialFigures } from '../../../utils/takeoff/working/listMaterialFigures';
+import { FiguresCard } from './FiguresCard';
+import { useWorkingContext } from './working/useWorkingContext';
 
-const MESH_SHEET_WIDTH_FT = 5;
-const MESH_SHEET_LENGTH_FT = 10;
-
-/** A line whose `amount` is 0 is not listed. */
-type MaterialLine = ComponentProps<typeof QuantityRow> & { amount: number };
-
-export function MaterialsCard({ materials }: { materials: Materials }): ReactElement | null {
+export function MaterialsCard({
+  elements,
+}: {
+  elements: readonly ElementTakeoff[];
+}): ReactElement | null {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const context = useWorkingContext();
+  const formedElements = elements.filter(({ type }) => type === 'slab' || type === 'foundation');
 
-  function createCountLine(label: string, count: number, detail?: string): MaterialLine {
-    return { label, detail, amount: count, value: formatter.formatCount(count) };
-  }
-
-  const lines: MaterialLine[] = [
-    ...materials.formBoards.map(({ boardName, lengthFt }) => ({
-      label: t('results.materials.formBoard', { board: boardName.replace('x', '×') }),
-      amount: lengthFt,
-      ...formatter.formatLinearLength(lengthFt),
-    })),
-    createCountLine(t('results.materials.stakes'), materials.stakeCount),
-    createCountLine(t('results.materials.chairs'), materials.chairCount),
-    createCountLine(
-      t('results.materials.mesh'),
-      materials.meshSheetCount,
-      t('results.materials.meshDetail', {
-        width: formatter.formatCompactLength(MESH_SHEET_WIDTH_FT),
-        length: formatter.formatCompactLength(MESH_SHEET_LENGTH_FT),
-      }),
-    ),
-    createCountLine(t('results.materials.bolts'), materials.boltCount),
-    {
-      label: t('results.materials.gravel'),
-      detail: t('results.materials.gravelDetail', {
-        volume: formatter.formatVolume(materials.gravelYd).text,
-      }),
-      amount: materials.gravelTons,
-      ...formatter.formatTons(materials.gravelTons),
-    },
-    {
-      label: t('results.materials.vaporBarrier'),
-      detail: t('results.materials.vaporBarrierDetail'),
-      amount: materials.vaporBarrierSqFt,
-      ...formatter.formatArea(materials.vaporBarrierSqFt),
-    },
-  ];
-  const listedLines = lines.filter(({ amount }) => amount > 0);
-
-  if (listedLines.length === 0) return null;
+  // The card of a lone foundation already lists every material.
+  if (formedElements.length === 1 && formedElements[0]?.type === 'foundation') return null;
   return (
-    <>
-      <SectionTitle>{t('results.materials.title')}</SectionTitle>
-      <ListCard>
-        {listedLines.map(({ label, detail, value, unit }) => (
-          <QuantityRow key={label} label={label} detail={detail} value={value} unit={unit} />
-        ))}
-      </ListCard>
-    </>
+    <FiguresCard
+      title={t(elements.length > 1 ? 'results.materials.jobTitle' : 'results.materials.title')}
+      figures={listMaterialFigures(elements, context)}
+    />
   );
 }

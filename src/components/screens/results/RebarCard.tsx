@@ -1,44 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import type { StickBasis } from '../../../utils/api/generated/types.gen';
 import { STICK_LENGTH_FT } from '../../../utils/takeoff/rebar/cutList';
-import type { RebarTakeoff } from '../../../utils/takeoff/takeoff';
+import type { ElementTakeoff, RebarTakeoff } from '../../../utils/takeoff/takeoff';
+import { explainRebar } from '../../../utils/takeoff/working/explainRebar';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { getFieldFrameStyle } from '../../ui/fieldFrame';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Icon } from '../../ui/Icon';
 import { QuantityText } from '../../ui/QuantityText';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { CardHeading } from './CardHeading';
+import { useWorkingContext } from './working/useWorkingContext';
+import { WorkingButton } from './working/WorkingButton';
 
 interface RebarCardProps {
   rebar: RebarTakeoff;
+  elements: readonly ElementTakeoff[];
   stickBasis: StickBasis;
   onStickBasisChange: (stickBasis: StickBasis) => void;
+  onCutListPress: () => void;
 }
 
-export function RebarCard({ rebar, stickBasis, onStickBasisChange }: RebarCardProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+export function RebarCard({
+  rebar,
+  elements,
+  stickBasis,
+  onStickBasisChange,
+  onCutListPress,
+}: RebarCardProps): ReactElement {
+  const context = useWorkingContext();
+  const { t, formatter } = context;
   const { barSize } = rebar;
+  const title = t('results.rebar.title', {
+    barSize,
+    stickLength: formatter.formatCompactLength(STICK_LENGTH_FT),
+  });
+  const summary = t('results.rebar.summary', {
+    length: formatter.formatLinearLength(rebar.totalLengthFt).text,
+    weight: formatter.formatWeight(rebar.weightLb).text,
+    lap: formatter.formatSectionLength(rebar.lapIn),
+  });
 
   return (
-    <Card style={{ padding: 14, gap: 10 }}>
-      <CardHeading
-        title={t('results.rebar.title', {
-          barSize,
-          stickLength: formatter.formatCompactLength(STICK_LENGTH_FT),
-        })}
-        detail={t('results.rebar.summary', {
-          length: formatter.formatLinearLength(rebar.totalLengthFt).text,
-          weight: formatter.formatWeight(rebar.weightLb).text,
-          lap: formatter.formatSectionLength(rebar.lapIn),
-        })}
-      />
+    <Card style={{ padding: 14, paddingTop: 10, gap: 10 }}>
+      <WorkingButton
+        label={t('results.labeledValue', { label: title, value: summary })}
+        working={explainRebar(rebar, elements, context)}
+        style={{ flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: -6 }}
+      >
+        <Column flex={1}>
+          <Text variant="title">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {summary}
+          </Text>
+        </Column>
+        <Icon glyph={ChevronRight} color="textMuted" size={16} />
+      </WorkingButton>
       <Row
         role="radiogroup"
         aria-label={t('results.rebar.basis', { barSize })}
@@ -63,6 +87,12 @@ export function RebarCard({ rebar, stickBasis, onStickBasisChange }: RebarCardPr
           {t('results.rebar.explanation')}
         </Text>
       )}
+      <Button
+        icon={Scissors}
+        label={t('cutList.open')}
+        accessibilityLabel={t('cutList.openFor', { barSize })}
+        onPress={onCutListPress}
+      />
     </Card>
   );
 }

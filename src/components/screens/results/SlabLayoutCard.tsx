@@ -1,14 +1,15 @@
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SlabParams } from '../../../utils/api/generated/types.gen';
 import type { DrawingContext } from '../../../utils/drawing/drawing';
 import { drawSlabPlan } from '../../../utils/drawing/slab/drawSlabPlan';
 import type { SlabDetails } from '../../../utils/takeoff/takeoff';
+import { listLayoutFigures } from '../../../utils/takeoff/working/listLayoutFigures';
 import { DrawingCanvas } from '../../drawing/DrawingCanvas';
 import { ListCard } from '../../ui/Card';
-import { useFormatter } from '../../ui/FormatterContext';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { QuantityRow } from './QuantityRow';
+import { useWorkingContext } from './working/useWorkingContext';
+import { WorkingRow } from './working/WorkingRow';
 
 const DRAWING_HEIGHT = 220;
 
@@ -19,10 +20,9 @@ interface SlabLayoutCardProps {
 }
 
 export function SlabLayoutCard({ title, params, details }: SlabLayoutCardProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+  const workingContext = useWorkingContext();
+  const { t, formatter } = workingContext;
   const { controlJoints: joints, diagonals } = details;
-  const sawCut = formatter.formatLinearLength(joints.sawCutFt);
   const isRectangle = params.shape === 'rectangle';
   // Only a polygon is drawn with the corner numbers that the diagonals refer to.
   const drawNumberedPlan = useCallback(
@@ -41,37 +41,17 @@ export function SlabLayoutCard({ title, params, details }: SlabLayoutCardProps):
         />
       )}
       <ListCard>
-        {joints.sawCutFt > 0 ? (
-          <QuantityRow
+        {joints.sawCutFt === 0 && (
+          <WorkingRow
             label={t('results.layout.joints')}
-            detail={t('results.layout.jointsDetail', {
-              length: formatter.formatCompactLength(joints.panelLengthFt),
-              width: formatter.formatCompactLength(joints.panelWidthFt),
-              depth: formatter.formatSectionLength(joints.cutDepthIn),
-            })}
-            value={sawCut.value}
-            unit={sawCut.unit}
-          />
-        ) : (
-          <QuantityRow
-            label={t('results.layout.joints')}
-            detail={t('results.layout.noJointsDetail', {
+            formula={t('results.layout.noJointsDetail', {
               spacing: formatter.formatCompactLength(joints.maxSpacingFt),
             })}
-            value={t('common.none')}
+            text={t('common.none')}
           />
         )}
-        {diagonals.map(({ cornerIndex, lengthFt }) => (
-          <QuantityRow
-            key={cornerIndex}
-            label={
-              isRectangle
-                ? t('results.layout.diagonal')
-                : t('results.layout.cornerDiagonal', { cornerNumber: cornerIndex + 1 })
-            }
-            detail={isRectangle ? t('results.layout.diagonalDetail') : undefined}
-            value={formatter.formatPlanLength(lengthFt)}
-          />
+        {listLayoutFigures(params, details, workingContext).map((figure) => (
+          <QuantityRow key={figure.working.title} {...figure} />
         ))}
       </ListCard>
     </>

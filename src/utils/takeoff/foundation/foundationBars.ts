@@ -6,11 +6,24 @@ import { BAR_DIAMETERS_IN } from '../rebar/barSizes';
 import { getCornerBarLengthNm, getLapNm, type LapSettings } from '../rebar/laps';
 import { measureFoundation } from './foundationGeometry';
 
-const CORNER_BARS_PER_HORIZONTAL_BAR = 2;
+export const CORNER_BARS_PER_HORIZONTAL_BAR = 2;
 const INTERIOR_FOOTING_BAR_COUNT = 2;
 /** 3 in of cover under the hook and 1½ in at the top of the wall. */
-const UPRIGHT_COVER_NM = convertInchesToNm(4.5);
+export const UPRIGHT_COVER_NM = convertInchesToNm(4.5);
 const HOOK_DIAMETER_COUNT = 16;
+
+export function getHookLengthIn(barSize: BarSize): number {
+  return HOOK_DIAMETER_COUNT * BAR_DIAMETERS_IN[barSize];
+}
+
+export function countRunUprights(runLengthNm: number, spacingIn: number): number {
+  return Math.ceil(runLengthNm / convertInchesToNm(spacingIn));
+}
+
+/** An open wall has one more upright, at its far end. */
+export function countEndUprights({ isClosed }: FoundationParams): number {
+  return isClosed ? 0 : 1;
+}
 
 function listHorizontalBars(
   params: FoundationParams,
@@ -41,13 +54,13 @@ function listUprights(params: FoundationParams, barSize: BarSize): BarSet[] {
   if (params.wallHeightIn === 0) {
     return [];
   }
-  const spacingNm = convertInchesToNm(params.uprightSpacingIn);
   const { runs } = measureFoundation(params);
   const heightNm =
     convertInchesToNm(params.wallHeightIn) + convertInchesToNm(params.footingDepthIn);
-  const hookNm = convertInchesToNm(HOOK_DIAMETER_COUNT * BAR_DIAMETERS_IN[barSize]);
+  const hookNm = convertInchesToNm(getHookLengthIn(barSize));
   const barCount =
-    sumBy(runs, (run) => Math.ceil(run.lengthNm / spacingNm)) + (params.isClosed ? 0 : 1);
+    sumBy(runs, (run) => countRunUprights(run.lengthNm, params.uprightSpacingIn)) +
+    countEndUprights(params);
   return [{ role: 'upright', barSize, lengthNm: heightNm - UPRIGHT_COVER_NM + hookNm, barCount }];
 }
 

@@ -4,9 +4,8 @@ import type { Job, PourDetails } from '../../api/generated/types.gen';
 import { convertSqNmToSqFeet } from '../../geometry/area';
 import { NM_PER_INCH } from '../../units/nanometers';
 import {
+  addPercent,
   convertCuNmToYards,
-  convertDecimalToFraction,
-  CU_NM_PER_CU_FOOT,
   CU_NM_PER_CU_YARD,
   divideRoundingUp,
   sumFractions,
@@ -23,11 +22,10 @@ export interface PourShare {
 }
 
 const CU_NM_PER_QUARTER_YARD = CU_NM_PER_CU_YARD / BigInt(QUARTERS_PER_YARD);
-const CU_NM_PER_40_LB_BAG = (CU_NM_PER_CU_FOOT * 30n) / 100n;
-const CU_NM_PER_60_LB_BAG = (CU_NM_PER_CU_FOOT * 45n) / 100n;
-const CU_NM_PER_80_LB_BAG = (CU_NM_PER_CU_FOOT * 60n) / 100n;
+/** By bag weight in pounds. The bags yield 0.30, 0.45 and 0.60 ft³. */
+export const BAGS_PER_YARD = { 40: 90, 60: 60, 80: 45 } as const;
 const MAX_BAG_MIX_YD = 2;
-const HALF_INCH_NM = NM_PER_INCH / 2;
+export const HALF_INCH_NM = NM_PER_INCH / 2;
 
 function findPourDetails(job: Job, pourNumber: number): PourDetails | undefined {
   return job.pours.find((details) => details.pourNumber === pourNumber);
@@ -38,7 +36,7 @@ function getWastePct(job: Job, pourNumber: number): number {
 }
 
 export function addWaste(volumeCuNm: Fraction, job: Job, pourNumber: number): Fraction {
-  return volumeCuNm.mul(convertDecimalToFraction(getWastePct(job, pourNumber)).div(100).add(1));
+  return addPercent(volumeCuNm, getWastePct(job, pourNumber));
 }
 
 function sumWithWaste(shares: readonly PourShare[]): Fraction {
@@ -83,8 +81,8 @@ export function calculatePourOrder(
     fullLoads,
     evenLoads,
     isBagMixPractical: quantity.orderedYd <= MAX_BAG_MIX_YD,
-    bagCount40Lb: divideRoundingUp(withWasteCuNm, CU_NM_PER_40_LB_BAG),
-    bagCount60Lb: divideRoundingUp(withWasteCuNm, CU_NM_PER_60_LB_BAG),
-    bagCount80Lb: divideRoundingUp(withWasteCuNm, CU_NM_PER_80_LB_BAG),
+    bagCount40Lb: divideRoundingUp(withWasteCuNm.mul(BAGS_PER_YARD[40]), CU_NM_PER_CU_YARD),
+    bagCount60Lb: divideRoundingUp(withWasteCuNm.mul(BAGS_PER_YARD[60]), CU_NM_PER_CU_YARD),
+    bagCount80Lb: divideRoundingUp(withWasteCuNm.mul(BAGS_PER_YARD[80]), CU_NM_PER_CU_YARD),
   };
 }

@@ -1,4 +1,5 @@
 import { convertFeetToNm, convertNmToFeet } from '../../units/nanometers';
+import { sumBy } from '../arithmetic';
 import type { CuttingPattern } from '../takeoff';
 
 export const STICK_LENGTH_FT = 20;
@@ -94,4 +95,8 @@ export function packPieces(countsByLengthNm: ReadonlyMap<number, number>): Cutti
     });
   }
   return patterns;
+}
+
+export function sumOffcutsFt(patterns: readonly CuttingPattern[]): number {
+  return sumBy(patterns, (pattern) => pattern.stickCount * pattern.offcutFt);
 }

@@ -83,6 +83,10 @@ export function groupBarsByRole(barSets: readonly BarSet[], laps: LapSettings): 
       barCount: countBars(setsOfRole),
       minLengthFt: convertNmToFeet(lengthsNm.reduce((a, b) => Math.min(a, b))),
       maxLengthFt: convertNmToFeet(lengthsNm.reduce((a, b) => Math.max(a, b))),
+      barSets: setsOfRole.map(({ lengthNm, barCount }) => ({
+        lengthFt: convertNmToFeet(lengthNm),
+        barCount,
+      })),
       lapCount,
       totalLengthFt,
     };

@@ -14,6 +14,8 @@ export function listDiagonals({ shape, outline }: SlabParams): Diagonal[] {
   }
   return outline.slice(FIRST_DIAGONAL_CORNER_INDEX, -1).map((corner, index) => ({
     cornerIndex: FIRST_DIAGONAL_CORNER_INDEX + index,
+    spanXFt: Math.abs(corner.x - firstCorner.x),
+    spanYFt: Math.abs(corner.y - firstCorner.y),
     lengthFt:
       Math.round(measureDistanceFt(firstCorner, corner) * SIXTEENTHS_PER_FOOT) /
       SIXTEENTHS_PER_FOOT,

@@ -1,29 +1,36 @@
-import Fraction from 'fraction.js';
+import type Fraction from 'fraction.js';
 
 import type { SlabParams } from '../../api/generated/types.gen';
 import { convertSqNmToSqFeet, SQ_NM_PER_SQ_FOOT } from '../../geometry/area';
 import { convertFeetToNm, convertInchesToNm, convertNmToFeet } from '../../units/nanometers';
-import { convertCuNmToYards, divideRoundingUp, sumBy } from '../arithmetic';
 import {
-  calculateFormBoards,
-  countBolts,
-  NO_MATERIALS,
-  type ElementMaterials,
-  type FormFace,
-} from '../materials';
+  addPercent,
+  convertCuNmToYards,
+  convertDecimalToFraction,
+  divideRoundingUp,
+  sumBy,
+} from '../arithmetic';
+import { calculateFormBoards, calculateBolts, NO_MATERIALS, type FormFace } from '../materials';
 import { memoizeByReference } from '../memoizeByReference';
-import type { Materials } from '../takeoff';
+import type { ElementMaterials, Materials } from '../takeoff';
 import { layOutControlJoints } from './controlJoints';
 import { listDiagonals } from './diagonals';
 import { measureSlab } from './slabGeometry';
 
-const STAKE_SPACING_NM = convertFeetToNm(3);
-const SQ_NM_PER_CHAIR = 9n * SQ_NM_PER_SQ_FOOT;
-/** A 5 × 10 ft sheet covers 4.5 × 9.5 = 42.75 ft² after its 6 in laps. */
-const SQ_NM_PER_MESH_SHEET = (SQ_NM_PER_SQ_FOOT * 4275n) / 100n;
-const VAPOR_BARRIER_LAP_FACTOR = new Fraction('1.1');
-/** 1.5 tons per yd³, plus 20% for compaction. */
-const GRAVEL_TONS_PER_YARD = new Fraction('1.5').mul('1.2');
+export const STAKE_SPACING_FT = 3;
+export const SQ_FT_PER_CHAIR = 9;
+export const MESH_SHEET_WIDTH_FT = 5;
+export const MESH_SHEET_LENGTH_FT = 10;
+const MESH_LAP_FT = 0.5;
+export const SQ_FT_PER_MESH_SHEET =
+  (MESH_SHEET_WIDTH_FT - MESH_LAP_FT) * (MESH_SHEET_LENGTH_FT - MESH_LAP_FT);
+export const VAPOR_BARRIER_LAP_PCT = 10;
+export const GRAVEL_TONS_PER_YARD = 1.5;
+export const GRAVEL_COMPACTION_PCT = 20;
+
+function countPiecesCovering(areaSqNm: Fraction, pieceAreaSqFt: number): number {
+  return divideRoundingUp(areaSqNm.div(convertDecimalToFraction(pieceAreaSqFt)), SQ_NM_PER_SQ_FOOT);
+}
 
 function listFormFaces(params: SlabParams): FormFace[] {
   const { outlineEdges, cutoutEdges } = measureSlab(params);
@@ -45,13 +52,18 @@ function calculateAreaMaterials(params: SlabParams, areaSqNm: Fraction): Partial
   const { barSize, hasWireMesh, hasVaporBarrier } = params;
   const gravelCuNm = areaSqNm.mul(convertInchesToNm(params.gravelDepthIn));
   return {
-    chairCount: barSize !== null || hasWireMesh ? divideRoundingUp(areaSqNm, SQ_NM_PER_CHAIR) : 0,
-    meshSheetCount: hasWireMesh ? divideRoundingUp(areaSqNm, SQ_NM_PER_MESH_SHEET) : 0,
+    chairCount:
+      barSize !== null || hasWireMesh ? countPiecesCovering(areaSqNm, SQ_FT_PER_CHAIR) : 0,
+    meshSheetCount: hasWireMesh ? countPiecesCovering(areaSqNm, SQ_FT_PER_MESH_SHEET) : 0,
     vaporBarrierSqFt: hasVaporBarrier
-      ? convertSqNmToSqFeet(areaSqNm.mul(VAPOR_BARRIER_LAP_FACTOR))
+      ? convertSqNmToSqFeet(addPercent(areaSqNm, VAPOR_BARRIER_LAP_PCT))
       : 0,
     gravelYd: convertCuNmToYards(gravelCuNm),
-    gravelTons: convertCuNmToYards(gravelCuNm.mul(GRAVEL_TONS_PER_YARD)),
+    gravelTons: convertCuNmToYards(
+      addPercent(gravelCuNm, GRAVEL_COMPACTION_PCT).mul(
+        convertDecimalToFraction(GRAVEL_TONS_PER_YARD),
+      ),
+    ),
   };
 }
 
@@ -60,22 +72,21 @@ export const calculateSlabMaterials = memoizeByReference((params: SlabParams): E
   const faces = listFormFaces(params);
   const formedLengthNm = sumBy(faces, (face) => face.lengthNm);
   const thickEdgeLengthNm = sumBy(thickEdges, (thickEdge) => thickEdge.lengthNm);
+  const spacedStakeCount = Math.ceil(formedLengthNm / convertFeetToNm(STAKE_SPACING_FT));
   const controlJoints = layOutControlJoints(params).summary;
   return {
     ...NO_MATERIALS,
     ...calculateFormBoards(faces),
     ...calculateAreaMaterials(params, areaSqNm),
-    stakeCount: Math.ceil(formedLengthNm / STAKE_SPACING_NM) + faces.length,
-    boltCount: countBolts(thickEdgeLengthNm, thickEdges.length, params.boltSpacingIn),
+    stakeCount: spacedStakeCount + faces.length,
+    ...calculateBolts(thickEdgeLengthNm, thickEdges.length, params.boltSpacingIn),
     sawCutFt: controlJoints.sawCutFt,
     details: {
       type: 'slab',
       perimeterFt: convertNmToFeet(sumBy(outlineEdges, (edge) => convertFeetToNm(edge.lengthFt))),
       formedLengthFt: convertNmToFeet(formedLengthNm),
       formedEdgeCount: faces.length,
-      thickEdgeLengthFt: convertNmToFeet(thickEdgeLengthNm),
-      thickEdgeCount: thickEdges.length,
-      boltSpacingIn: params.boltSpacingIn,
+      spacedStakeCount,
       gravelDepthIn: params.gravelDepthIn,
       controlJoints,
       diagonals: listDiagonals(params),

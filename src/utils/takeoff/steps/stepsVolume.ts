@@ -1,34 +1,57 @@
 import type Fraction from 'fraction.js';
 
 import type { Flight, StepsParams } from '../../api/generated/types.gen';
-import { convertFeetToNm, convertInchesToNm } from '../../units/nanometers';
-import { multiplyIntegers, ZERO } from '../arithmetic';
+import {
+  convertFeetToNm,
+  convertInchesToNm,
+  convertNmToFeet,
+  convertNmToInches,
+} from '../../units/nanometers';
+import { multiplyIntegers, sumFractions, ZERO } from '../arithmetic';
 import { memoizeByReference } from '../memoizeByReference';
 import type { ElementVolume, VolumeTerm } from '../order/elementVolume';
+import type { FlightProfile } from '../takeoff';
 
-/** The area of the flight's side profile, including its base. */
-function measureProfileSqNm(flight: Flight): Fraction {
-  const { riserCount } = flight;
-  const riserNm = convertInchesToNm(flight.riserHeightIn);
-  const treadNm = convertInchesToNm(flight.treadDepthIn);
-  const landingNm = convertFeetToNm(flight.landingLengthFt);
-  const baseSqNm = multiplyIntegers(
-    riserCount * treadNm + landingNm,
-    convertInchesToNm(flight.baseThicknessIn),
-  );
-  if (flight.supportType === 'onGrade') {
-    return baseSqNm.add(multiplyIntegers(treadNm, riserNm, riserCount));
-  }
-  return baseSqNm
-    .add(multiplyIntegers(treadNm, riserNm, (riserCount * (riserCount + 1)) / 2))
-    .add(multiplyIntegers(landingNm, riserNm, riserCount));
+function createProfile(flight: Flight): FlightProfile {
+  const { riserCount, riserHeightIn, treadDepthIn, landingLengthFt, baseThicknessIn } = flight;
+  const isSolid = flight.supportType === 'solid';
+  return {
+    baseLengthFt: convertNmToFeet(
+      riserCount * convertInchesToNm(treadDepthIn) + convertFeetToNm(landingLengthFt),
+    ),
+    baseThicknessIn,
+    blockCount: isSolid ? (riserCount * (riserCount + 1)) / 2 : riserCount,
+    treadDepthIn,
+    riserHeightIn,
+    landingLengthFt,
+    landingHeightIn: isSolid ? convertNmToInches(riserCount * convertInchesToNm(riserHeightIn)) : 0,
+  };
+}
+
+function measureProfileSqNm(profile: FlightProfile): Fraction {
+  return sumFractions([
+    multiplyIntegers(
+      convertFeetToNm(profile.baseLengthFt),
+      convertInchesToNm(profile.baseThicknessIn),
+    ),
+    multiplyIntegers(
+      profile.blockCount,
+      convertInchesToNm(profile.treadDepthIn),
+      convertInchesToNm(profile.riserHeightIn),
+    ),
+    multiplyIntegers(
+      convertFeetToNm(profile.landingLengthFt),
+      convertInchesToNm(profile.landingHeightIn),
+    ),
+  ]);
 }
 
 function createFlightTerm(flight: Flight, flightIndex: number): VolumeTerm {
   const { widthFt, riserCount } = flight;
+  const profile = createProfile(flight);
   return {
-    formula: { kind: 'flight', flightIndex, widthFt, riserCount },
-    volumeCuNm: measureProfileSqNm(flight).mul(convertFeetToNm(widthFt)),
+    formula: { kind: 'flight', flightIndex, widthFt, riserCount, ...profile },
+    volumeCuNm: measureProfileSqNm(profile).mul(convertFeetToNm(widthFt)),
   };
 }
 
