@@ -5,7 +5,7 @@ import { zPop } from '../../../utils/api/generated/zod.gen';
 import { updateWall } from '../../../utils/job/forms/foundation/editLayout';
 import { getPopPath } from '../../../utils/job/forms/foundation/layoutPaths';
 import { removeAt, replaceAt } from '../../../utils/job/forms/lists';
-import { FieldGroup, NumberField } from '../../shared/form/NumberFieldRow';
+import { NumberFieldRow } from '../../shared/form/NumberFieldRow';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
@@ -34,7 +34,7 @@ export function PopFields({
     }));
 
     return (
-      <FieldGroup key={popIndex} fields={fields}>
+      <Column key={popIndex} gap={6}>
         <Row gap={8} style={{ marginRight: -12 }}>
           <Text variant="bodyStrong">{name}</Text>
           <Column flex={1}>
@@ -60,12 +60,8 @@ export function PopFields({
             }
           />
         </Row>
-        <Row gap={8} align="stretch">
-          {fields.map((field) => (
-            <NumberField key={field.path} {...field} />
-          ))}
-        </Row>
-      </FieldGroup>
+        <NumberFieldRow fields={fields} />
+      </Column>
     );
   });
 }

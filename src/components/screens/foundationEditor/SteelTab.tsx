@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FoundationForm } from '../../../utils/job/forms/foundation/foundationForm';
 import { NumberFieldRow } from '../../shared/form/NumberFieldRow';
 import { CheckRow } from '../../ui/CheckRow';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { BarSizePicker } from '../elementEditor/BarSizePicker';
 import type { TabProps } from './tabProps';
@@ -37,16 +38,22 @@ export function SteelTab({ form, onChange }: TabProps): ReactElement {
           />
         </>
       )}
-      <CheckRow
-        label={t('foundationEditor.bolts')}
-        isChecked={steel.hasBolts}
-        onChange={(hasBolts) => changeSteel({ hasBolts })}
-      />
-      {steel.hasBolts && (
-        <NumberFieldRow
-          fields={[{ path: 'steel.boltSpacing', label: t('foundationEditor.boltSpacing') }]}
-        />
-      )}
+      <Row gap={8}>
+        <Column flex={1}>
+          <CheckRow
+            label={t('foundationEditor.bolts')}
+            isChecked={steel.hasBolts}
+            onChange={(hasBolts) => changeSteel({ hasBolts })}
+          />
+        </Column>
+        {steel.hasBolts && (
+          <Column flex={1}>
+            <NumberFieldRow
+              fields={[{ path: 'steel.boltSpacing', label: t('foundationEditor.boltSpacing') }]}
+            />
+          </Column>
+        )}
+      </Row>
     </>
   );
 }
