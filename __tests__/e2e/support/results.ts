@@ -31,8 +31,8 @@ export async function seedResults(page: Page, overrides: Partial<Job>): Promise<
   await seedJob(page, job, [{ name: 'Results', params: { jobId: JOB_ID } }]);
 }
 
-/** Returns the figure that a screen reader announces as "`label`: value". */
+/** Returns the innermost figure that a screen reader announces as "`label`: value". */
 export function getFigure(page: Page, label: string): Locator {
   const name = `${label}:`;
-  return page.getByRole('button', { name }).or(page.getByRole('group', { name }));
+  return page.getByRole('button', { name }).or(page.getByRole('group', { name })).last();
 }

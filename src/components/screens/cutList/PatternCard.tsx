@@ -29,7 +29,7 @@ export function PatternCard({ barSize, pattern }: PatternCardProps): ReactElemen
         ? t('cutList.uncut')
         : t('cutList.pieces', { count, length: formatCompactLength(lengthFt) }),
     )
-    .join(' + ');
+    .join(', ');
   const offcut =
     offcutFt > 0
       ? t('cutList.offcut', { length: formatCompactLength(offcutFt) })

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { STICK_LENGTH_FT } from '../../../utils/takeoff/rebar/cutList';
 import type { CuttingPattern } from '../../../utils/takeoff/takeoff';
 import { useFormatter } from '../../ui/FormatterContext';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/useTextScale';
 
@@ -12,45 +14,53 @@ const LABEL_CHARACTER_WIDTH = 7.5;
 
 const Stick = styled.View`
   flex-direction: row;
-  height: 32px;
+  height: 36px;
   overflow: hidden;
   border-radius: 6px;
   background-color: ${({ theme }) => theme.colors.surfaceMuted};
 `;
 
-/** A stick to scale. A piece has a label where its length fits inside it. */
+const Piece = styled.View`
+  flex: 1;
+  border-right-width: 2px;
+  border-color: ${({ theme }) => theme.colors.surface};
+  background-color: ${({ theme }) => theme.colors.rebar};
+`;
+
+/** A stick to scale. Adjacent equal pieces share one label, which is omitted where it does not fit. */
 export function StickDiagram({ pieces }: Pick<CuttingPattern, 'pieces'>): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatCompactLength } = useFormatter();
   const textScale = useTextScale();
   const [stickWidth, setStickWidth] = useState(0);
-  const lengthsFt = pieces.flatMap(({ lengthFt, count }) => Array<number>(count).fill(lengthFt));
 
   return (
     <Stick onLayout={({ nativeEvent }) => setStickWidth(nativeEvent.layout.width)}>
-      {lengthsFt.map((lengthFt, index) => {
-        const share = lengthFt / STICK_LENGTH_FT;
-        const label = formatCompactLength(lengthFt);
+      {pieces.map(({ lengthFt, count }) => {
+        const share = (count * lengthFt) / STICK_LENGTH_FT;
+        const length = formatCompactLength(lengthFt);
+        const label = count > 1 ? t('cutList.pieces', { count, length }) : length;
         const isLabelFitting =
           label.length * LABEL_CHARACTER_WIDTH * textScale <= share * stickWidth;
         return (
-          <View
-            key={index}
-            style={{
-              width: `${share * 100}%`,
-              alignItems: 'center',
-              justifyContent: 'center',
-              borderRightWidth: share < 1 ? 2 : 0,
-              borderColor: colors.surface,
-              backgroundColor: colors.rebar,
-            }}
-          >
+          <Row key={lengthFt} align="stretch" style={{ width: `${share * 100}%` }}>
+            {Array.from({ length: count }, (_, index) => (
+              <Piece key={index} />
+            ))}
             {isLabelFitting && (
-              <Text variant="captionStrong" color="onAccent" numberOfLines={1}>
-                {label}
-              </Text>
+              <Row justify="center" style={StyleSheet.absoluteFill}>
+                <Text
+                  variant="captionStrong"
+                  color="onAccent"
+                  numberOfLines={1}
+                  style={{ backgroundColor: colors.rebar }}
+                >
+                  {label}
+                </Text>
+              </Row>
             )}
-          </View>
+          </Row>
         );
       })}
     </Stick>

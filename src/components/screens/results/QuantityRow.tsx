@@ -21,20 +21,20 @@ export function QuantityRow({ working, detail }: Figure): ReactElement {
     <WorkingButton
       label={detail ? `${phrase}, ${detail}` : phrase}
       working={working}
-      style={[LIST_ROW_STYLE, { paddingRight: 8 }]}
+      style={[LIST_ROW_STYLE, { gap: 4, paddingRight: 8 }]}
     >
       <Column flex={1}>
-        <Text>{working.title}</Text>
+        <Row gap={12} align="baseline" justify="space-between">
+          <Text>{working.title}</Text>
+          <QuantityText quantity={total} />
+        </Row>
         {detail && (
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
         )}
       </Column>
-      <Row gap={4}>
-        <QuantityText quantity={total} />
-        <Icon glyph={ChevronRight} color="textMuted" size={16} />
-      </Row>
+      <Icon glyph={ChevronRight} color="textMuted" size={16} />
     </WorkingButton>
   );
 }

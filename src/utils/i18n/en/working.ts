@@ -83,7 +83,7 @@ export const working = {
     sticksByCutList: 'Sticks by cut list',
     sticksByCutListFormula: 'Longest pieces cut first, leaving {{offcut}} of offcuts',
     eachBar: 'Length of each',
-    uprightsFormula: '{{perRun}} a run at {{spacing}} on center, rounded up',
+    uprightsFormula: '{{perRun}} per run at {{spacing}} on center, rounded up',
     endUpright: 'End of the wall',
     uprightLength: '{{wall}} wall + {{footing}} footing − {{cover}} cover + {{hook}} hook',
     cornerCount_one: '{{count}} corner',

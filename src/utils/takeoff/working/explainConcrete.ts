@@ -2,6 +2,7 @@ import type { Job } from '../../api/generated/types.gen';
 import { getPourName } from '../../job/pours';
 import { convertNmToInches } from '../../units/nanometers';
 import { sumBy } from '../arithmetic';
+import { groupBy } from '../groupBy';
 import { QUARTERS_PER_YARD } from '../order/loads';
 import { BAGS_PER_YARD, HALF_INCH_NM } from '../order/pourOrder';
 import type { ConcreteQuantity, ElementOrder, Order, PourOrder, VolumePart } from '../takeoff';
@@ -13,16 +14,16 @@ const BAG_WEIGHTS_LB = [80, 60, 40] as const;
 
 function describeWaste(
   exactYd: number,
-  pour: PourOrder,
+  wastePct: number,
   { t, formatter }: WorkingContext,
 ): WorkingLine {
   return {
     label: t('working.concrete.waste'),
     formula: t('working.concrete.wasteFormula', {
-      percent: formatter.formatPercent(pour.wastePct),
+      percent: formatter.formatPercent(wastePct),
       exact: formatter.formatVolume(exactYd).text,
     }),
-    amount: (pour.withWasteYd - pour.exactYd) * (exactYd / pour.exactYd),
+    amount: (exactYd * wastePct) / 100,
   };
 }
 
@@ -101,7 +102,10 @@ export function explainPour(
       ...elementSections,
       {
         title: t('working.concrete.order'),
-        lines: [describeWaste(pour.exactYd, pour, context), describeRounding(pour, context)],
+        lines: [
+          describeWaste(pour.exactYd, pour.wastePct, context),
+          describeRounding(pour, context),
+        ],
       },
     ],
     relatedFigures: listPourFigures(job, pour, context),
@@ -135,15 +139,18 @@ export function explainElementConcrete(
   context: WorkingContext,
 ): Working {
   const { t } = context;
-  const wasteLines = order.pours
-    .filter((pour) => element.pourNumbers.includes(pour.pourNumber))
-    .map((pour) =>
-      describeWaste(
-        sumBy(listPourParts(element, pour), (part) => part.exactYd),
-        pour,
+  const pours = order.pours.filter((pour) => element.pourNumbers.includes(pour.pourNumber));
+  const wasteLines = Array.from(
+    groupBy(pours, (pour) => pour.wastePct),
+    ([wastePct, equalWastePours]) => {
+      const parts = equalWastePours.flatMap((pour) => listPourParts(element, pour));
+      return describeWaste(
+        sumBy(parts, (part) => part.exactYd),
+        wastePct,
         context,
-      ),
-    );
+      );
+    },
+  );
   return {
     title: element.name,
     unit: 'orderedVolume',
