@@ -21,12 +21,13 @@ export function QuantityRow({ working, detail }: Figure): ReactElement {
     <WorkingButton
       label={detail ? `${phrase}, ${detail}` : phrase}
       working={working}
-      style={[LIST_ROW_STYLE, { gap: 4, paddingRight: 8 }]}
+      style={[LIST_ROW_STYLE, { paddingRight: 8 }]}
     >
       <Column flex={1}>
-        <Row gap={12} align="baseline" justify="space-between">
-          <Text>{working.title}</Text>
+        <Row gap={4}>
+          <Text style={{ flex: 1 }}>{working.title}</Text>
           <QuantityText quantity={total} />
+          <Icon glyph={ChevronRight} color="textMuted" size={16} />
         </Row>
         {detail && (
           <Text variant="caption" color="textMuted">
@@ -34,7 +35,6 @@ export function QuantityRow({ working, detail }: Figure): ReactElement {
           </Text>
         )}
       </Column>
-      <Icon glyph={ChevronRight} color="textMuted" size={16} />
     </WorkingButton>
   );
 }
