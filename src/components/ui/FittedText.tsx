@@ -6,6 +6,8 @@ import type { TextVariant } from './theme';
 
 /** Upper estimate of the mean advance width of Barlow Semi Condensed figures, in em. */
 const CHARACTER_WIDTH_EM = 0.5;
+/** The same estimate for the `label` variant's capitals, with their letter spacing. */
+const LABEL_CHARACTER_WIDTH_EM = 0.56;
 const MIN_FONT_SIZE = 12;
 
 interface FittedTextProps extends TextProps {
@@ -13,12 +15,14 @@ interface FittedTextProps extends TextProps {
   children: string;
 }
 
-/** One line of figures whose font size shrinks until it fits the parent's width. */
+/** One line of text whose font size shrinks until it fits the parent's width. */
 export function FittedText({ children, style, ...props }: FittedTextProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
   const { fontScale } = useWindowDimensions();
   const { fontSize } = useTheme().typography[props.variant];
-  const fittedSize = width / (Math.max(children.length, 1) * CHARACTER_WIDTH_EM * fontScale);
+  const characterWidthEm =
+    props.variant === 'label' ? LABEL_CHARACTER_WIDTH_EM : CHARACTER_WIDTH_EM;
+  const fittedSize = width / (Math.max(children.length, 1) * characterWidthEm * fontScale);
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>

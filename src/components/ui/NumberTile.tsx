@@ -39,6 +39,7 @@ export const NumberTile = memo(function NumberTile({
   const theme = useTheme();
   const isFocused = focus !== 'none';
   const isSelected = focus === 'selected' && text !== '';
+  const isOneWordLabel = !isEcho && !caption.includes(' ');
   const isPlaceholder = !isFocused && text === '';
 
   return (
@@ -51,14 +52,20 @@ export const NumberTile = memo(function NumberTile({
         { flex, justifyContent: 'space-between' },
       ]}
     >
-      <Text
-        variant="label"
-        color={isEcho ? 'accentText' : 'textMuted'}
-        numberOfLines={isEcho ? 1 : 2}
-        style={isEcho && { textTransform: 'none', letterSpacing: 0 }}
-      >
-        {caption}
-      </Text>
+      {isOneWordLabel ? (
+        <FittedText variant="label" color="textMuted" ellipsizeMode="tail">
+          {caption}
+        </FittedText>
+      ) : (
+        <Text
+          variant="label"
+          color={isEcho ? 'accentText' : 'textMuted'}
+          numberOfLines={isEcho ? 1 : 2}
+          style={isEcho && { textTransform: 'none', letterSpacing: 0 }}
+        >
+          {caption}
+        </Text>
+      )}
       <FittedText
         variant="number"
         color={isPlaceholder ? 'textMuted' : isSelected ? 'accentText' : 'text'}

@@ -37,7 +37,7 @@ export function isRectangularPath({ segments, isClosed }: WallPath): boolean {
 }
 
 export function isClockwisePath({ segments, isClosed }: WallPath): boolean {
-  const outline = traceTraverse(segments).slice(0, -1);
+  const outline = traceTraverse(segments);
   return isClosed && measureSignedAreaSqNm({ outline, arcs: [] }).lt(0);
 }
 
@@ -47,7 +47,7 @@ export function getReversedIndex(index: number, segmentCount: number): number {
 }
 
 /** A pop that overruns its segment gets offset 0, which is in range and still not inside it. */
-function reversePop(pop: WallPop, lengthFt: number): WallPop {
+export function reversePop(pop: WallPop, lengthFt: number): WallPop {
   const endNm = convertFeetToNm(pop.offsetFt) + convertFeetToNm(pop.widthFt);
   return { ...pop, offsetFt: convertNmToFeet(Math.max(0, convertFeetToNm(lengthFt) - endNm)) };
 }

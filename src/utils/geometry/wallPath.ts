@@ -1,4 +1,4 @@
-import { convertFeetToNm, convertNmToFeet } from '../units/nanometers';
+import { convertFeetToNm, convertNmToFeet, NM_PER_INCH } from '../units/nanometers';
 import { measureDistanceFt, type LineSegment, type Point } from './point';
 import { traceTraverse, type TraverseLeg } from './traverse';
 
@@ -28,6 +28,9 @@ interface DirectedLeg {
   lengthNm: number;
   headingDeg: number;
 }
+
+/** An outline whose ends are at most this far apart is closed. */
+export const MAX_CLOSING_GAP_NM = NM_PER_INCH;
 
 const ORIGIN: Point = { x: 0, y: 0 };
 const HEADING_TOLERANCE_DEG = 1e-6;

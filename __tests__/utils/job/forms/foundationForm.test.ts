@@ -10,6 +10,7 @@ import {
 import {
   addClosingWall,
   convertToWalls,
+  openOutline,
 } from '../../../../src/utils/job/forms/foundation/editLayout';
 import type { FoundationForm } from '../../../../src/utils/job/forms/foundation/foundationForm';
 import { readFoundationDraft } from '../../../../src/utils/job/forms/foundation/readFoundationDraft';
@@ -126,4 +127,33 @@ test('converting to a rectangle and back keeps the walls', () => {
   const form = createForm({ segments: [24, 22, 12].map((lengthFt) => createSegment(lengthFt)) });
   const rectangle = convertToRectangle(form.layout, readForm(form).params);
   expect(convertToWalls(rectangle).walls).toEqual(form.layout.walls);
+});
+
+describe('opening an outline of three walls', () => {
+  function readOpenedSegments(angleDeg: number, pops: Pop[]) {
+    const segments = [
+      createSegment(50, angleDeg, pops),
+      createSegment(28, angleDeg),
+      createSegment(20, angleDeg),
+    ];
+    const form = createForm({ segments });
+    const layout = openOutline(form.layout, readForm(form).params);
+    return readForm({ ...form, layout }).params.segments;
+  }
+
+  test('reverses clockwise walls, so that a pop-out stays outside at its position', () => {
+    expect(readOpenedSegments(-90, [POP_OUT])).toEqual([
+      createSegment(20, 90),
+      createSegment(28, 90),
+      createSegment(50, 90, [{ ...POP_OUT, offsetFt: 25 }]),
+    ]);
+  });
+
+  test('keeps the order of counter-clockwise walls', () => {
+    expect(readOpenedSegments(90, [POP_OUT]).map(({ lengthFt }) => lengthFt)).toEqual([50, 28, 20]);
+  });
+
+  test('keeps the order of clockwise walls without pops', () => {
+    expect(readOpenedSegments(-90, []).map(({ lengthFt }) => lengthFt)).toEqual([50, 28, 20]);
+  });
 });

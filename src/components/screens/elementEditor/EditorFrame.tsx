@@ -27,6 +27,8 @@ interface EditorFrameProps {
   actions: EditorActions;
   keypadForm: KeypadForm;
   renderDrawing: (height: number) => ReactNode;
+  /** Stays above the order while the keypad is hidden, and otherwise scrolls after `children`. */
+  pinnedControl?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function EditorFrame({
   actions,
   keypadForm,
   renderDrawing,
+  pinnedControl,
   children,
 }: EditorFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +49,8 @@ export function EditorFrame({
   const [refusal, setRefusal] = useState<{ element: JobElement; message: string } | null>(null);
 
   const { undoOffer } = actions;
+  const { fields, focusedPath } = keypadForm;
+  const isKeypadOpen = focusedPath !== null && focusedPath in fields;
   const hasPourChoice = job.elements.some(({ id }) => id !== draft.id);
 
   function commitElement(): void {
@@ -85,6 +90,11 @@ export function EditorFrame({
                 onDismiss={undoOffer.onDismiss}
               />
             )}
+            {pinnedControl && !isKeypadOpen && (
+              <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 }}>
+                {pinnedControl}
+              </Column>
+            )}
             <OrderBar
               job={job}
               element={element}
@@ -95,6 +105,7 @@ export function EditorFrame({
         )}
       >
         {children}
+        {isKeypadOpen && pinnedControl}
         {hasPourChoice && (
           <PourPicker
             label={t(

@@ -10,15 +10,19 @@ import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
 import type { Order } from '../../../utils/takeoff/takeoff';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { useScaledWindowWidth } from '../../ui/useTextScale';
+
+/** Below this scaled window width, two pours do not fit beside the headline. */
+const MIN_SIDE_BY_SIDE_WIDTH = 310;
 
 const Bar = styled.View`
   flex-direction: row;
   align-items: center;
   justify-content: space-between;
-  gap: 12px;
+  column-gap: 12px;
   padding: 6px ${SCREEN_MARGIN}px;
   background-color: ${({ theme }) => theme.colors.canvas};
 `;
@@ -72,6 +76,7 @@ function summarizeOrder(
 export function OrderBar({ job, element, isIncomplete, bottomInset }: OrderBarProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useScaledWindowWidth() < MIN_SIDE_BY_SIDE_WIDTH;
   const summary = useMemo(() => {
     if (!element) return null;
     const order = calculateOrder(upsertElement(job, element));
@@ -85,22 +90,31 @@ export function OrderBar({ job, element, isIncomplete, bottomInset }: OrderBarPr
     },
     details: [t(isIncomplete ? 'elementEditor.incomplete' : 'elementEditor.invalid')],
   };
+  const isStacked = isNarrow && details.length > 1;
+  const detailTexts = details.map((detail, index) => (
+    <Text key={index} variant="caption" color="canvasMuted" align="right" numberOfLines={2}>
+      {detail}
+    </Text>
+  ));
 
   return (
-    <Bar role="status" style={{ paddingBottom: 6 + bottomInset }}>
+    <Bar
+      role="status"
+      style={{ paddingBottom: 6 + bottomInset, flexWrap: isStacked ? 'wrap' : 'nowrap' }}
+    >
       <QuantityText
         variant="heading"
         color={summary ? 'canvasLine' : 'canvasMuted'}
         unitColor="canvasMuted"
         quantity={headline}
       />
-      <Column flex={1}>
-        {details.map((detail, index) => (
-          <Text key={index} variant="caption" color="canvasMuted" align="right" numberOfLines={2}>
-            {detail}
-          </Text>
-        ))}
-      </Column>
+      {isStacked ? (
+        <Row isWrapping style={{ width: '100%', justifyContent: 'space-between', columnGap: 8 }}>
+          {detailTexts}
+        </Row>
+      ) : (
+        <Column flex={1}>{detailTexts}</Column>
+      )}
     </Bar>
   );
 }

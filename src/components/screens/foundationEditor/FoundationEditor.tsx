@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FoundationForm } from '../../../utils/job/forms/foundation/foundationForm';
 import { readFoundationDraft } from '../../../utils/job/forms/foundation/readFoundationDraft';
 import { findFirstEmptyPath, useKeypadForm } from '../../shared/form/useKeypadForm';
+import { PourPicker } from '../../shared/PourPicker';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { AdviceList } from '../elementEditor/AdviceList';
 import { EditorFrame } from '../elementEditor/EditorFrame';
@@ -33,6 +34,11 @@ export function FoundationEditor({ draft, job, actions }: EditorProps<'foundatio
   const [tab, openTab] = useOpenSection(keypadForm, 'layout');
   const [wallIndex, selectWall] = useSelectedWall(keypadForm, reading.params.segments.length);
   const selectionProps = { reading, selectedWallIndex: wallIndex, onWallSelect: selectWall };
+  const { wallPourNumber } = reading.params;
+
+  function changeWallPour(pourNumber: number | null): void {
+    onChange({ ...form, wallPourNumber: pourNumber === draft.pourNumber ? null : pourNumber });
+  }
 
   return (
     <EditorFrame
@@ -41,6 +47,14 @@ export function FoundationEditor({ draft, job, actions }: EditorProps<'foundatio
       element={reading.element}
       actions={actions}
       keypadForm={keypadForm}
+      pinnedControl={
+        <WallPourChoice
+          job={job}
+          footingPourNumber={draft.pourNumber}
+          wallPourNumber={wallPourNumber}
+          onChange={changeWallPour}
+        />
+      }
       renderDrawing={(height) =>
         tab === 'layout' ? (
           <FoundationPlan {...selectionProps} height={height} shape={form.layout.shape} />
@@ -69,12 +83,14 @@ export function FoundationEditor({ draft, job, actions }: EditorProps<'foundatio
       {tab === 'section' && <SectionTab form={form} onChange={onChange} />}
       {tab === 'steel' && <SteelTab form={form} onChange={onChange} />}
       <AdviceList element={reading.element} />
-      <WallPourChoice
-        job={job}
-        footingPourNumber={draft.pourNumber}
-        wallPourNumber={reading.params.wallPourNumber}
-        onChange={(wallPourNumber) => onChange({ ...form, wallPourNumber })}
-      />
+      {wallPourNumber !== draft.pourNumber && (
+        <PourPicker
+          label={t('foundationEditor.wallPour')}
+          job={job}
+          value={wallPourNumber}
+          onChange={changeWallPour}
+        />
+      )}
     </EditorFrame>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoundationParams } from '../../../utils/api/generated/types.gen';
 import { convertToRectangle } from '../../../utils/job/forms/foundation/createFoundationForm';
-import { convertToWalls } from '../../../utils/job/forms/foundation/editLayout';
+import { convertToWalls, openOutline } from '../../../utils/job/forms/foundation/editLayout';
 import type {
   FoundationForm,
   LayoutForm,
@@ -34,7 +34,7 @@ export function LayoutTab({
   onRemove,
 }: LayoutTabProps): ReactElement {
   const { t } = useTranslation();
-  const { focusFirstEmptyField } = useKeypadFormContext();
+  const { blurField, focusFirstEmptyField } = useKeypadFormContext();
   const { layout } = form;
   const { params } = reading;
   const isRectangle = layout.shape === 'rectangle';
@@ -50,6 +50,11 @@ export function LayoutTab({
     if (shape === layout.shape) return;
     layoutProps.onChange(isRectangle ? convertToWalls(layout) : convertToRectangle(layout, params));
     focusFirstEmptyField();
+  }
+
+  function changeClosure(isClosed: boolean): void {
+    blurField();
+    layoutProps.onChange(isClosed ? { ...layout, isClosed } : openOutline(layout, params));
   }
 
   return (
@@ -82,7 +87,7 @@ export function LayoutTab({
           label={t('foundationEditor.closed')}
           hint={t('foundationEditor.closedHint')}
           isChecked={layout.isClosed}
-          onChange={(isClosed) => layoutProps.onChange({ ...layout, isClosed })}
+          onChange={changeClosure}
         />
       )}
     </>

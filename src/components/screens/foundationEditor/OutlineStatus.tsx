@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FoundationParams } from '../../../utils/api/generated/types.gen';
 import { findClosingLeg } from '../../../utils/geometry/wallOutline';
-import { addClosingWall } from '../../../utils/job/forms/foundation/editLayout';
+import { addClosingWall, openOutline } from '../../../utils/job/forms/foundation/editLayout';
 import type { LayoutForm } from '../../../utils/job/forms/foundation/foundationForm';
 import { OUTLINE_PATH } from '../../../utils/job/forms/foundation/layoutPaths';
 import { MAX_LIST_LENGTH } from '../../../utils/job/forms/lists';
@@ -73,7 +73,7 @@ function GapNotice({
   }
   actions.push({
     label: t('foundationEditor.leaveOpen'),
-    onPress: () => resolveGap({ ...layout, isClosed: false }),
+    onPress: () => resolveGap(openOutline(layout, reading.params)),
   });
 
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import { findUnusedPourNumber } from '../../../utils/job/pours';
-import { PourPicker } from '../../shared/PourPicker';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 interface WallPourChoiceProps {
@@ -31,24 +30,14 @@ export function WallPourChoice({
   }
 
   return (
-    <>
-      <SegmentedControl
-        label={t('foundationEditor.pourDays')}
-        options={[
-          { value: false, label: t('foundationEditor.sameDay') },
-          { value: true, label: t('foundationEditor.separateDays') },
-        ]}
-        value={isSeparate}
-        onChange={changeDays}
-      />
-      {isSeparate && (
-        <PourPicker
-          label={t('foundationEditor.wallPour')}
-          job={job}
-          value={wallPourNumber}
-          onChange={(pourNumber) => onChange(pourNumber === footingPourNumber ? null : pourNumber)}
-        />
-      )}
-    </>
+    <SegmentedControl
+      label={t('foundationEditor.pourDays')}
+      options={[
+        { value: false, label: t('foundationEditor.sameDay') },
+        { value: true, label: t('foundationEditor.separateDays') },
+      ]}
+      value={isSeparate}
+      onChange={changeDays}
+    />
   );
 }

@@ -1,9 +1,13 @@
-import { measureSignedAreaSqNm } from '../../geometry/area';
 import { createEdge, type Edge } from '../../geometry/edge';
 import { measureDistanceFt, translatePoint, type Point } from '../../geometry/point';
 import { traceTraverse } from '../../geometry/traverse';
-import { measureClosingGapNm, type WallPath, type WallPop } from '../../geometry/wallPath';
-import { NM_PER_INCH } from '../../units/nanometers';
+import { isClockwisePath } from '../../geometry/wallOutline';
+import {
+  MAX_CLOSING_GAP_NM,
+  measureClosingGapNm,
+  type WallPath,
+  type WallPop,
+} from '../../geometry/wallPath';
 import { getDirection, getRightNormal } from '../directions';
 
 export interface TracedWall {
@@ -31,7 +35,6 @@ export interface TracedWalls {
 }
 
 const ORIGIN: Point = { x: 0, y: 0 };
-const MAX_CLOSING_GAP_NM = NM_PER_INCH;
 const COINCIDENCE_TOLERANCE_FT = 1e-6;
 
 function listPopCorners(
@@ -57,7 +60,7 @@ export function traceWalls({ segments, isClosed }: WallPath): TracedWalls {
   const corners = traceTraverse(segments);
   const isLoop =
     isClosed && segments.length > 2 && measureClosingGapNm(segments) <= MAX_CLOSING_GAP_NM;
-  const isClockwise = isClosed && measureSignedAreaSqNm({ outline: corners, arcs: [] }).lt(0);
+  const isClockwise = isClockwisePath({ segments, isClosed });
   const outsideSign = isClockwise ? -1 : 1;
   const createOutwardEdge = (start: Point, end: Point): Edge =>
     isClockwise ? createEdge(end, start) : createEdge(start, end);

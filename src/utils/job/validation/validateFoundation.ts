@@ -2,20 +2,14 @@ import type { FoundationParams, Segment } from '../../api/generated/types.gen';
 import { zFoundationParams } from '../../api/generated/zod.gen';
 import { findCrossing } from '../../geometry/crossing';
 import { createEdge } from '../../geometry/edge';
-import { listWallRuns, measureClosingGapNm } from '../../geometry/wallPath';
-import {
-  convertFeetToNm,
-  convertInchesToNm,
-  convertNmToFeet,
-  NM_PER_INCH,
-} from '../../units/nanometers';
+import { listWallRuns, MAX_CLOSING_GAP_NM, measureClosingGapNm } from '../../geometry/wallPath';
+import { convertFeetToNm, convertInchesToNm, convertNmToFeet } from '../../units/nanometers';
 import { runStages } from './runStages';
 import { validateMinimum } from './validateMinimum';
 import { validatePlanExtent } from './validatePlanExtent';
 import { validateRanges } from './validateRanges';
 import type { ValidationIssue } from './validationIssue';
 
-const MAX_CLOSING_GAP_NM = NM_PER_INCH;
 const MIN_CLOSED_RUN_COUNT = 3;
 const MIN_INTERIOR_FOOTING_LENGTH_FT = 1;
 

@@ -1,4 +1,5 @@
-import type { ClosingLeg } from '../../../geometry/wallOutline';
+import { isClockwisePath, reversePop, type ClosingLeg } from '../../../geometry/wallOutline';
+import type { WallPath, WallSegment } from '../../../geometry/wallPath';
 import { createLegForm } from '../legForm';
 import { insertAt } from '../lists';
 import { EMPTY_WALL } from './createFoundationForm';
@@ -44,6 +45,40 @@ export function addClosingWall(layout: LayoutForm, { turnDeg, lengthFt }: Closin
   const { turn, angle } = createLegForm({ lengthFt, angleDeg: turnDeg });
   const { walls } = updateWall(layout, layout.walls.length - 1, { turn, angle });
   return { ...layout, walls: [...walls, { ...EMPTY_WALL, length: lengthFt }] };
+}
+
+/** Measures each entered offset from the wall's other end. A centered pop stays centered. */
+function reversePopForms(pops: PopForm[], segment: WallSegment | undefined): PopForm[] {
+  return pops.map((popForm, popIndex) => {
+    const pop = segment?.pops[popIndex];
+    if (!pop || popForm.offset === null) return popForm;
+    return { ...popForm, offset: reversePop(pop, segment.lengthFt).offsetFt };
+  });
+}
+
+function reverseWalls(walls: WallForm[], segments: readonly WallSegment[]): WallForm[] {
+  return walls
+    .map(({ length, pops }, index): WallForm => {
+      const { turn, angle } = walls[index - 1] ?? { ...EMPTY_WALL, turn: 'right' };
+      return {
+        length,
+        turn: turn === 'left' ? 'right' : 'left',
+        angle,
+        pops: reversePopForms(pops, segments[index]),
+      };
+    })
+    .reverse();
+}
+
+/**
+ * The outside of an open path is to the right of travel, and that of a closed clockwise `path` is
+ * to the left. Its walls are therefore reversed when it has pops, so that each stays on its side.
+ */
+export function openOutline(layout: LayoutForm, path: WallPath): LayoutForm {
+  const hasPops = layout.walls.some(({ pops }) => pops.length > 0);
+  const walls =
+    hasPops && isClockwisePath(path) ? reverseWalls(layout.walls, path.segments) : layout.walls;
+  return { ...layout, walls, isClosed: false };
 }
 
 export function addPop(layout: LayoutForm, wallIndex: number): LayoutForm {

@@ -2,7 +2,8 @@ import type { Contour } from '../../../geometry/contour';
 import { measureDistanceFt, type Point } from '../../../geometry/point';
 import { createCircleContour, createRectangleContour } from '../../../geometry/shapes';
 import { traceTraverse } from '../../../geometry/traverse';
-import { convertFeetToNm, NM_PER_INCH } from '../../../units/nanometers';
+import { MAX_CLOSING_GAP_NM } from '../../../geometry/wallPath';
+import { convertFeetToNm } from '../../../units/nanometers';
 import { COORDINATE, PLAN_LENGTH } from '../fieldRules';
 import type { FormReader } from '../formReader';
 import { readLegs, substituteUnknownLegs } from '../legForm';
@@ -56,12 +57,12 @@ function readLShape(reader: FormReader): Point[] {
   ];
 }
 
-/** Drops a last point that is within 1 in of the first: the user has closed the outline. */
+/** Drops a last point that is within MAX_CLOSING_GAP_NM of the first. */
 function dropClosingPoint(points: Point[]): Point[] {
   const [first] = points;
   const last = points[points.length - 1];
   if (!first || !last || points.length < 4) return points;
-  const isClosed = convertFeetToNm(measureDistanceFt(first, last)) <= NM_PER_INCH;
+  const isClosed = convertFeetToNm(measureDistanceFt(first, last)) <= MAX_CLOSING_GAP_NM;
   return isClosed ? points.slice(0, -1) : points;
 }
 
