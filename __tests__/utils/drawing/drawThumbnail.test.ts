@@ -34,16 +34,17 @@ test('an open foundation shows its pops and its free end', () => {
   ]);
 });
 
-test('steps show their side view', () => {
+test('steps show their side view with the base', () => {
   const flight = {
     ...DEFAULT_FLIGHT,
     widthFt: 4,
     riserCount: 2,
     riserHeightIn: 6,
     treadDepthIn: 12,
+    baseThicknessIn: 6,
   };
   expect(listOutlines({ ...ELEMENT_FIELDS, type: 'steps', params: { flights: [flight] } })).toEqual(
-    ['0,0 0,0.5 1,0.5 1,1 2,1 2,0'],
+    ['0,-0.5 2,-0.5 2,1 1,1 1,0.5 0,0.5'],
   );
 });
 
