@@ -2,7 +2,6 @@ export const jobs = {
   title: 'Jobs',
   emptyTitle: 'No jobs yet – start a takeoff',
   emptyMessage: 'Enter the size. Get yards, trucks, rebar and forms, even with no signal.',
-  shortcuts: { rectangle: 'Slab', lShape: 'L shape', circle: 'Circle', polygon: 'Any shape' },
   startTakeoff: 'Start a takeoff',
   newJob: 'New job',
   defaultName: 'Untitled job',
@@ -16,5 +15,4 @@ export const jobs = {
   replace: 'Replace',
   keepDraft: 'Keep my draft',
   replaced: 'Replaced “{{name}}”',
-  dismissUndo: 'Dismiss',
 } as const;
