@@ -1,4 +1,5 @@
 import { common } from './en/common';
+import { crash } from './en/crash';
 import { cutList } from './en/cutList';
 import { drawing } from './en/drawing';
 import { elementEditor } from './en/elementEditor';
@@ -8,10 +9,12 @@ import { jobEditor } from './en/jobEditor';
 import { jobs } from './en/jobs';
 import { keypad } from './en/keypad';
 import { lastTruck } from './en/lastTruck';
+import { paywall } from './en/paywall';
 import { pierEditor } from './en/pierEditor';
 import { pours } from './en/pours';
 import { results } from './en/results';
 import { settings } from './en/settings';
+import { signIn } from './en/signIn';
 import { slabEditor } from './en/slabEditor';
 import { startup } from './en/startup';
 import { stepsEditor } from './en/stepsEditor';
@@ -20,6 +23,7 @@ import { working } from './en/working';
 
 export const englishStrings = {
   common,
+  crash,
   cutList,
   drawing,
   elementEditor,
@@ -29,10 +33,12 @@ export const englishStrings = {
   jobs,
   keypad,
   lastTruck,
+  paywall,
   pierEditor,
   pours,
   results,
   settings,
+  signIn,
   slabEditor,
   startup,
   stepsEditor,
