@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { BarSize } from '../../utils/api/generated/types.gen';
 
 export type TabParamList = {
   Jobs: undefined;
@@ -12,6 +13,9 @@ export type TabParamList = {
 /** The part of JobDetails that a link opens. */
 export type JobDetailsField = 'waste' | 'truck' | 'rebar' | 'mix';
 
+/** A feature that needs a trial or a subscription. Each has an entry in the paywall's table. */
+export type PaidFeature = 'savedJobs';
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   JobEditor: { jobId: string };
@@ -19,8 +23,11 @@ export type RootStackParamList = {
   ElementEditor: { elementId: string; isShortcut: boolean };
   Results: { jobId: string };
   Pour: { jobId: string; pourNumber: number };
-  CutList: { jobId: string };
+  /** The list starts with `barSize`. */
+  CutList: { jobId: string; barSize?: BarSize };
   LastTruck: undefined;
+  SignIn: undefined;
+  Paywall: { feature: PaidFeature };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
