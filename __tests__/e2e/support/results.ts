@@ -33,6 +33,5 @@ export async function seedResults(page: Page, overrides: Partial<Job>): Promise<
 
 /** Returns the innermost figure that a screen reader announces as "`label`: value". */
 export function getFigure(page: Page, label: string): Locator {
-  const name = `${label}:`;
-  return page.getByRole('button', { name }).or(page.getByRole('group', { name })).last();
+  return page.getByRole('button', { name: `${label}:` }).last();
 }

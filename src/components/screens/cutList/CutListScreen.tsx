@@ -21,16 +21,15 @@ const ITEM_STYLE = { paddingBottom: 10 };
 export function CutListScreen({ navigation, route }: RootScreenProps<'CutList'>): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const job = useAppSelector((state) => selectJob(state, route.params.jobId));
-  const sections = useMemo(
-    () =>
-      (job ? calculateTakeoff(job).rebar : []).map((rebar) => ({
-        key: rebar.barSize,
-        rebar,
-        data: rebar.cuttingPatterns,
-      })),
-    [job],
-  );
+  const { jobId, barSize } = route.params;
+  const job = useAppSelector((state) => selectJob(state, jobId));
+  const sections = useMemo(() => {
+    const sizes = job ? calculateTakeoff(job).rebar : [];
+    return [
+      ...sizes.filter((rebar) => rebar.barSize === barSize),
+      ...sizes.filter((rebar) => rebar.barSize !== barSize),
+    ].map((rebar) => ({ key: rebar.barSize, rebar, data: rebar.cuttingPatterns }));
+  }, [job, barSize]);
 
   return (
     <Screen>

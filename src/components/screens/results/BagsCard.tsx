@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { PourOrder } from '../../../utils/takeoff/takeoff';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
-import { Column, Row } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 import { CardHeading } from './CardHeading';
 
-export function BagsCard({ title, pour }: { title: string; pour: PourOrder }): ReactElement {
+interface BagsCardProps {
+  title: string;
+  pour: PourOrder;
+  onFigurePress: () => void;
+}
+
+export function BagsCard({ title, pour, onFigurePress }: BagsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatWeight } = useFormatter();
   const bags = [
@@ -24,18 +31,18 @@ export function BagsCard({ title, pour }: { title: string; pour: PourOrder }): R
           const label = t('results.bags.size', { weight: formatWeight(weightLb).text });
           const value = formatCount(bagCount);
           return (
-            <Column
+            <Touchable
               key={weightLb}
-              flex={1}
-              accessible
-              role="group"
-              aria-label={t('results.labeledValue', { label, value })}
+              label={t('results.labeledValue', { label, value })}
+              accessibilityHint={t('working.open')}
+              onPress={onFigurePress}
+              style={{ flex: 1 }}
             >
               <Text variant="label" color="textMuted">
                 {label}
               </Text>
               <Text variant="number">{value}</Text>
-            </Column>
+            </Touchable>
           );
         })}
       </Row>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../ui/FormatterContext';
-import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 import { useScaledWindowWidth } from '../../ui/useTextScale';
 
 /** Mean advance width of a figure in the `hero` variant, in points. */
@@ -14,9 +14,15 @@ interface OrderFiguresProps {
   title: string;
   orderedYd: number;
   truckCount: number;
+  onPress: () => void;
 }
 
-export function OrderFigures({ title, orderedYd, truckCount }: OrderFiguresProps): ReactElement {
+export function OrderFigures({
+  title,
+  orderedYd,
+  truckCount,
+  onPress,
+}: OrderFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { formatOrderedVolume, formatCount } = useFormatter();
   const order = formatOrderedVolume(orderedYd);
@@ -25,14 +31,17 @@ export function OrderFigures({ title, orderedYd, truckCount }: OrderFiguresProps
   const trucks = t('common.truckCount', { count: truckCount });
 
   return (
-    <Row
-      accessible
-      role="group"
-      aria-label={t('results.labeledValue', { label: title, value: `${order.text}, ${trucks}` })}
-      isWrapping
-      align="baseline"
-      justify="space-between"
-      style={{ columnGap: 12 }}
+    <Touchable
+      label={t('results.labeledValue', { label: title, value: `${order.text}, ${trucks}` })}
+      accessibilityHint={t('working.open')}
+      onPress={onPress}
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: 12,
+      }}
     >
       <Text variant={isHeroSizeFitting ? 'hero' : 'heading'} color="canvasLine">
         {order.value}
@@ -46,6 +55,6 @@ export function OrderFigures({ title, orderedYd, truckCount }: OrderFiguresProps
           {` ${t('results.order.truckUnit', { count: truckCount })}`}
         </Text>
       </Text>
-    </Row>
+    </Touchable>
   );
 }

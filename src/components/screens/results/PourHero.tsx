@@ -46,16 +46,12 @@ export function PourHero({
       <Text role="heading" variant="label" color="canvasMuted">
         {hasArea ? t('results.order.titleWithArea', { title, area }) : title}
       </Text>
-      <Touchable
-        label={t('pours.showWorking', {
-          name: title,
-          volume: formatter.formatOrderedVolume(pour.orderedYd).text,
-          trucks: t('common.truckCount', { count: pour.truckCount }),
-        })}
+      <OrderFigures
+        title={title}
+        orderedYd={pour.orderedYd}
+        truckCount={pour.truckCount}
         onPress={onFigurePress}
-      >
-        <OrderFigures title={title} orderedYd={pour.orderedYd} truckCount={pour.truckCount} />
-      </Touchable>
+      />
       <Touchable
         label={t('results.order.changeWaste', { working })}
         onPress={onWastePress}

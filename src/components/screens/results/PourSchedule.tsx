@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import { getPourName } from '../../../utils/job/pours';
 import type { Order } from '../../../utils/takeoff/takeoff';
+import { explainJobConcrete } from '../../../utils/takeoff/working/explainConcrete';
 import { CanvasDivider, CanvasPanel } from '../../ui/CanvasPanel';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
@@ -13,6 +14,7 @@ import { useScaledWindowWidth } from '../../ui/useTextScale';
 import { OrderFigures } from './OrderFigures';
 import { PourDetailsLink } from './PourDetailsLink';
 import { TruckLoads } from './TruckLoads';
+import { WorkingSheet } from './working/WorkingSheet';
 
 /** Below this scaled width, a full-size volume would truncate the name beside it. */
 const COMPACT_WINDOW_WIDTH = 310;
@@ -36,7 +38,8 @@ export function PourSchedule({
   onSplitChange,
 }: PourScheduleProps): ReactElement {
   const { t } = useTranslation();
-  const { formatOrderedVolume } = useFormatter();
+  const formatter = useFormatter();
+  const [isTotalOpen, setIsTotalOpen] = useState(false);
   const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   const title = t('results.order.title');
 
@@ -46,11 +49,22 @@ export function PourSchedule({
         <Text role="heading" variant="label" color="canvasMuted">
           {t('pours.total', { title, pourCount: order.pours.length })}
         </Text>
-        <OrderFigures title={title} orderedYd={order.orderedYd} truckCount={order.truckCount} />
+        <OrderFigures
+          title={title}
+          orderedYd={order.orderedYd}
+          truckCount={order.truckCount}
+          onPress={() => setIsTotalOpen(true)}
+        />
+        {isTotalOpen && (
+          <WorkingSheet
+            working={explainJobConcrete(job, order, { t, formatter })}
+            onClose={() => setIsTotalOpen(false)}
+          />
+        )}
       </Column>
       {order.pours.map((pour) => {
         const { pourNumber } = pour;
-        const volume = formatOrderedVolume(pour.orderedYd);
+        const volume = formatter.formatOrderedVolume(pour.orderedYd);
         const trucks = t('common.truckCount', { count: pour.truckCount });
         const name = getPourName(job, pourNumber, t);
         return (

@@ -35,7 +35,7 @@ export function QuantityCards({ job, takeoff }: { job: Job; takeoff: Takeoff }):
           onStickBasisChange={(stickBasis) =>
             dispatch(jobChanged({ jobId, changes: { stickBasis } }))
           }
-          onCutListPress={() => navigation.navigate('CutList', { jobId })}
+          onCutListPress={() => navigation.navigate('CutList', { jobId, barSize: rebar.barSize })}
         />
       ))}
       <MaterialsCard elements={takeoff.elements} />

@@ -78,7 +78,12 @@ export function TakeoffCards({ job }: { job: Job }): ReactElement {
       {takeoff.pours
         .filter((pour) => pour.isBagMixPractical)
         .map((pour) => (
-          <BagsCard key={pour.pourNumber} title={getBagsTitle(pour.pourNumber)} pour={pour} />
+          <BagsCard
+            key={pour.pourNumber}
+            title={getBagsTitle(pour.pourNumber)}
+            pour={pour}
+            onFigurePress={() => setWorkingPourNumber(pour.pourNumber)}
+          />
         ))}
       <QuantityCards job={job} takeoff={takeoff} />
       {workingPour && (
