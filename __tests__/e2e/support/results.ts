@@ -33,5 +33,6 @@ export async function seedResults(page: Page, overrides: Partial<Job>): Promise<
 
 /** Returns the innermost figure that a screen reader announces as "`label`: value". */
 export function getFigure(page: Page, label: string): Locator {
-  return page.getByRole('button', { name: `${label}:` }).last();
+  const name = `${label}:`;
+  return page.getByRole('button', { name }).or(page.getByRole('group', { name })).last();
 }
