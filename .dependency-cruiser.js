@@ -9,10 +9,15 @@ const PURE_IMPORTS = {
 
 /** Libraries that reach a device service. Only adapters in src/utils/platform import them. */
 const NATIVE_SERVICE_PACKAGES = [
+  '@bugsnag/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
+  '@react-native-community/netinfo',
+  '@react-native-google-signin/google-signin',
+  'react-native-config',
   'react-native-get-random-values',
   'react-native-haptic-feedback',
+  'react-native-keychain',
 ];
 
 const pureLayerRules = Object.entries(PURE_IMPORTS).map(([directory, allowedDirectories]) => ({

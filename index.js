@@ -4,8 +4,9 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/components/App';
+import { readReleaseConfiguration } from './src/utils/platform/buildConfiguration';
 import { createNativeServices } from './src/utils/platform/createNativeServices';
 
-const services = createNativeServices();
+const services = createNativeServices(readReleaseConfiguration());
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -3,9 +3,11 @@ const preset = require('@react-native/jest-preset');
 /** Prefixes of the packages that resolve to ES modules or untranspiled source under Jest. */
 const UNTRANSPILED_PACKAGES = [
   'react-native',
+  '@bugsnag',
   '@react-native',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@shopify/flash-list',
   'immer',
   'lucide-react-native',
   'react-redux',

@@ -1,4 +1,9 @@
+import axios, { AxiosError } from 'axios';
+import { createBillingFake } from '../../dev/fakes/createBillingFake';
+import { createGoogleSignInFake } from '../../dev/fakes/createGoogleSignInFake';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
+import { createMemoryTokenStore } from '../../dev/fakes/createMemoryTokenStore';
+import { createNetworkFake } from '../../dev/fakes/createNetworkFake';
 import type { Services } from '../../src/utils/platform/services';
 
 let idCount = 0;
@@ -9,10 +14,24 @@ function generateSequentialId() {
   return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
 }
 
+function createUnreachableHttp() {
+  return axios.create({
+    adapter: (config) =>
+      Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+  });
+}
+
+/** The API is unreachable unless `overrides` has an `http`. */
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     configuration: { textScale: 1 },
     storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
+    http: createUnreachableHttp(),
+    network: createNetworkFake(),
+    googleSignIn: createGoogleSignInFake(),
+    createBilling: createBillingFake,
+    crashReporter: { reportError: jest.fn() },
     haptics: { playCue: jest.fn() },
     clock: { getTimeMs: () => Date.UTC(2027, 9, 6, 12) },
     DatePicker: () => null,

@@ -11,27 +11,31 @@ export function createFaultyStorage(
   storage: KeyValueStorage,
   getFault: () => StorageFault,
 ): KeyValueStorage {
-  function throwIfActive(fault: StorageFault, key: string): void {
+  function throwIfActive(fault: StorageFault): void {
     if (getFault() === fault) {
-      throw new Error(`Injected storage fault "${fault}" for key "${key}".`);
+      throw new Error(`Injected storage fault "${fault}".`);
     }
   }
 
+  async function runRead<Result>(read: () => Promise<Result>): Promise<Result> {
+    throwIfActive('failRead');
+    if (getFault() === 'slowRead') {
+      await new Promise<void>((resolve) => setTimeout(resolve, SLOW_READ_DELAY_MS));
+    }
+    return read();
+  }
+
+  async function runWrite(write: () => Promise<void>): Promise<void> {
+    throwIfActive('failWrite');
+    await write();
+  }
+
   return {
-    getItem: async (key) => {
-      throwIfActive('failRead', key);
-      if (getFault() === 'slowRead') {
-        await new Promise<void>((resolve) => setTimeout(resolve, SLOW_READ_DELAY_MS));
-      }
-      return storage.getItem(key);
-    },
-    setItem: async (key, value) => {
-      throwIfActive('failWrite', key);
-      await storage.setItem(key, value);
-    },
-    removeItem: async (key) => {
-      throwIfActive('failWrite', key);
-      await storage.removeItem(key);
-    },
+    getItem: (key) => runRead(() => storage.getItem(key)),
+    getAllKeys: () => runRead(() => storage.getAllKeys()),
+    getMany: (keys) => runRead(() => storage.getMany(keys)),
+    setItem: (key, value) => runWrite(() => storage.setItem(key, value)),
+    removeItem: (key) => runWrite(() => storage.removeItem(key)),
+    clear: () => runWrite(() => storage.clear()),
   };
 }

@@ -10,5 +10,8 @@ export function createMemoryStorage(records = new Map<string, string>()): KeyVal
     removeItem: async (key) => {
       records.delete(key);
     },
+    getAllKeys: async () => [...records.keys()],
+    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, records.get(key) ?? null])),
+    clear: async () => records.clear(),
   };
 }

@@ -1,22 +1,44 @@
+/// <reference types="vite/client" />
 import { v4 as generateUuid } from 'uuid';
-import type { KeyValueStorage, Services } from '../../src/utils/platform/services';
+import { createHttp } from '../../src/utils/platform/createHttp';
+import type { Services } from '../../src/utils/platform/services';
+import { createBillingFake } from '../fakes/createBillingFake';
 import { createFaultyStorage } from '../fakes/createFaultyStorage';
-import { BrowserDatePicker } from './BrowserDatePicker';
-import { getStorageFault, getTextScale } from './devControls';
+import { createGoogleSignInFake } from '../fakes/createGoogleSignInFake';
+import { createNetworkFake } from '../fakes/createNetworkFake';
+import { rejectRequestsWhileOffline } from '../fakes/rejectRequestsWhileOffline';
+import { browserStorage, browserTokenStore } from './browserStorage';
+import {
+  getBillingFault,
+  getNetworkStatus,
+  getSignInEmail,
+  getSignInOutcome,
+  getStorageFault,
+  getTextScale,
+} from './devControls';
+import { FaultyDatePicker } from './FaultyDatePicker';
+import { NETWORK_CHANGE_EVENT } from './storageKeys';
 
-const browserStorage: KeyValueStorage = {
-  getItem: async (key) => localStorage.getItem(key),
-  setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async (key) => localStorage.removeItem(key),
-};
+const API_URL: string = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:4000';
 
 export function createBrowserServices(): Services {
+  const network = createNetworkFake(getNetworkStatus() === 'online');
+  addEventListener(NETWORK_CHANGE_EVENT, () => network.setOnline(getNetworkStatus() === 'online'));
+  const http = createHttp(API_URL);
+  rejectRequestsWhileOffline(http, network.isOnline);
+
   return {
     configuration: { textScale: getTextScale() },
     storage: createFaultyStorage(browserStorage, getStorageFault),
+    tokenStore: browserTokenStore,
+    http,
+    network,
+    googleSignIn: createGoogleSignInFake(getSignInEmail, getSignInOutcome),
+    createBilling: (api) => createBillingFake(api, getBillingFault),
+    crashReporter: { reportError: (error) => console.error('Crash report:', error) },
     haptics: { playCue: (cue) => console.debug(`Haptic cue: ${cue}`) },
     clock: { getTimeMs: () => Date.now() },
-    DatePicker: BrowserDatePicker,
+    DatePicker: FaultyDatePicker,
     generateId: () => generateUuid(),
   };
 }

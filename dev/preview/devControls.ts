@@ -1,9 +1,49 @@
+import type { GoogleSignInResult, Services } from '../../src/utils/platform/services';
+import { BILLING_FAULTS, type BillingFault } from '../fakes/createBillingFake';
 import { STORAGE_FAULTS, type StorageFault } from '../fakes/createFaultyStorage';
-import { STORAGE_FAULT_KEY } from './storageKeys';
+import { DEFAULT_EMAIL, SIGN_IN_OUTCOMES } from '../fakes/createGoogleSignInFake';
+import { ACCOUNT_STATES, setSignedInAccountState } from '../fakes/setAccountState';
+import {
+  BILLING_FAULT_KEY,
+  NETWORK_CHANGE_EVENT,
+  NETWORK_KEY,
+  RENDER_FAULT_KEY,
+  SIGN_IN_EMAIL_KEY,
+  SIGN_IN_OUTCOME_KEY,
+  STORAGE_FAULT_KEY,
+} from './storageKeys';
+
+/** Returns the value of `key` if it is among `options`, and otherwise the first option. */
+function readOption<Option extends string>(
+  key: string,
+  options: readonly [Option, ...Option[]],
+): Option {
+  const storedValue = localStorage.getItem(key);
+  return options.find((option) => option === storedValue) ?? options[0];
+}
 
 export function getStorageFault(): StorageFault {
-  const storedFault = localStorage.getItem(STORAGE_FAULT_KEY);
-  return STORAGE_FAULTS.find((fault) => fault === storedFault) ?? 'none';
+  return readOption(STORAGE_FAULT_KEY, STORAGE_FAULTS);
+}
+
+export function getBillingFault(): BillingFault {
+  return readOption(BILLING_FAULT_KEY, BILLING_FAULTS);
+}
+
+export function getRenderFault(): 'none' | 'datePicker' {
+  return readOption(RENDER_FAULT_KEY, ['none', 'datePicker']);
+}
+
+export function getNetworkStatus(): 'online' | 'offline' {
+  return readOption(NETWORK_KEY, ['online', 'offline']);
+}
+
+export function getSignInOutcome(): GoogleSignInResult['status'] {
+  return readOption(SIGN_IN_OUTCOME_KEY, SIGN_IN_OUTCOMES);
+}
+
+export function getSignInEmail(): string {
+  return localStorage.getItem(SIGN_IN_EMAIL_KEY) || DEFAULT_EMAIL;
 }
 
 export function getTextScale(): number {
@@ -11,21 +51,38 @@ export function getTextScale(): number {
   return textScale > 0 ? textScale : 1;
 }
 
-function bindSelect(id: string, value: string, onChange: (value: string) => void): void {
-  const select = document.getElementById(id);
-  if (!(select instanceof HTMLSelectElement)) {
-    throw new Error(`index.html has no select with id "${id}".`);
+function bindField(id: string, value: string, onChange: (value: string) => void): void {
+  const field = document.getElementById(id);
+  if (!(field instanceof HTMLSelectElement || field instanceof HTMLInputElement)) {
+    throw new Error(`index.html has no select or input with id "${id}".`);
   }
-  select.value = value;
-  select.addEventListener('change', () => onChange(select.value));
+  field.value = value;
+  field.addEventListener('change', () => onChange(field.value));
+}
+
+function bindStoredField(id: string, key: string, value: string): void {
+  bindField(id, value, (nextValue) => localStorage.setItem(key, nextValue));
 }
 
 /** Connects the panel that index.html shows beside the app in a wide window. */
-export function bindDevControls(): void {
-  bindSelect('storage-fault', getStorageFault(), (fault) => {
-    localStorage.setItem(STORAGE_FAULT_KEY, fault);
+export function bindDevControls(services: Services): void {
+  bindStoredField('sign-in-email', SIGN_IN_EMAIL_KEY, getSignInEmail());
+  bindStoredField('sign-in-outcome', SIGN_IN_OUTCOME_KEY, getSignInOutcome());
+  bindStoredField('billing-fault', BILLING_FAULT_KEY, getBillingFault());
+  bindStoredField('storage-fault', STORAGE_FAULT_KEY, getStorageFault());
+  bindStoredField('render-fault', RENDER_FAULT_KEY, getRenderFault());
+  bindField('network', getNetworkStatus(), (status) => {
+    localStorage.setItem(NETWORK_KEY, status);
+    dispatchEvent(new Event(NETWORK_CHANGE_EVENT));
   });
-  bindSelect('text-scale', String(getTextScale()), (textScale) => {
+  bindField('account-state', '', (value) => {
+    const state = ACCOUNT_STATES.find((option) => option === value);
+    if (state === undefined) return;
+    void setSignedInAccountState(services, state)
+      .catch((error: unknown) => alert(String(error)))
+      .then(() => location.reload());
+  });
+  bindField('text-scale', String(getTextScale()), (textScale) => {
     location.search = `textScale=${textScale}`;
   });
   document.getElementById('clear-storage')?.addEventListener('click', () => {

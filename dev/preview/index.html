@@ -12,6 +12,51 @@
     <aside id="dev-controls" aria-label="Dev controls">
       <strong>Dev controls</strong>
       <label>
+        Sign-in email
+        <input id="sign-in-email" type="email"
+      /></label>
+      <label>
+        Google result
+        <select id="sign-in-outcome">
+          <option value="signedIn">Signs in</option>
+          <option value="cancelled">Cancelled</option>
+          <option value="unavailable">Unavailable</option>
+        </select></label
+      >
+      <label>
+        Subscription
+        <select id="account-state">
+          <option value="">Set and reload…</option>
+          <option value="free">Free</option>
+          <option value="trial">Trial</option>
+          <option value="trialEnding">Trial about to end</option>
+          <option value="pro">Pro</option>
+          <option value="expired">Expired</option>
+        </select></label
+      >
+      <label>
+        Billing fault
+        <select id="billing-fault">
+          <option value="none">None</option>
+          <option value="storeUnavailable">Store unavailable</option>
+          <option value="failure">Purchase fails</option>
+        </select></label
+      >
+      <label>
+        Network
+        <select id="network">
+          <option value="online">Online</option>
+          <option value="offline">Offline</option>
+        </select></label
+      >
+      <label>
+        Render fault
+        <select id="render-fault">
+          <option value="none">None</option>
+          <option value="datePicker">The date picker throws</option>
+        </select></label
+      >
+      <label>
         Storage fault
         <select id="storage-fault">
           <option value="none">None</option>

@@ -8,10 +8,11 @@ async function startPreview(): Promise<void> {
   if (rootElement === null) {
     throw new Error('index.html has no element with id "root".');
   }
-  bindDevControls();
+  const services = createBrowserServices();
+  bindDevControls(services);
   // A phone has its fonts before the first layout, so the preview loads them first too.
   await Promise.all(Array.from(document.fonts, (font) => font.load()));
-  createRoot(rootElement).render(<App services={createBrowserServices()} />);
+  createRoot(rootElement).render(<App services={services} />);
 }
 
 void startPreview();

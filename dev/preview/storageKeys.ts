@@ -1,2 +1,13 @@
-/** The localStorage key of the active `StorageFault`. Dev controls and tests write it. */
-export const STORAGE_FAULT_KEY = 'dev:storageFault';
+/** Marks the localStorage keys that are not part of the app's storage. Dev controls and tests write them. */
+export const DEV_KEY_PREFIX = 'dev:';
+
+export const STORAGE_FAULT_KEY = `${DEV_KEY_PREFIX}storageFault`;
+export const BILLING_FAULT_KEY = `${DEV_KEY_PREFIX}billingFault`;
+export const SIGN_IN_EMAIL_KEY = `${DEV_KEY_PREFIX}signInEmail`;
+export const SIGN_IN_OUTCOME_KEY = `${DEV_KEY_PREFIX}signInOutcome`;
+export const NETWORK_KEY = `${DEV_KEY_PREFIX}network`;
+export const RENDER_FAULT_KEY = `${DEV_KEY_PREFIX}renderFault`;
+export const TOKEN_KEY = `${DEV_KEY_PREFIX}token`;
+
+/** Dispatched on `window` after a write to NETWORK_KEY. */
+export const NETWORK_CHANGE_EVENT = 'devnetworkchange';

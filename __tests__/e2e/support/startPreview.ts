@@ -2,10 +2,11 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build, preview } from 'vite';
 
-/** Builds the browser preview into `outputDirectory` and serves it on a free port. */
-export async function startPreview(outputDirectory: string) {
+/** Builds the browser preview into `outputDirectory` and serves it on a free port. It calls `apiUrl`. */
+export async function startPreview(outputDirectory: string, apiUrl: string) {
   // A development build keeps React's warnings, which fail a test.
   process.env.NODE_ENV = 'development';
+  process.env.VITE_API_URL = apiUrl;
   const config = {
     configFile: path.resolve(__dirname, '../../../dev/preview/vite.config.mts'),
     mode: 'development',

@@ -6,8 +6,12 @@ export default async function startServers() {
   if (process.env.PREVIEW_URL !== undefined) {
     return undefined;
   }
-  const preview = await startPreview(`${process.env.E2E_OUTPUT_DIRECTORY}/preview`);
   const apiServer = await startApiServer();
+  const outputDirectory = `${process.env.E2E_OUTPUT_DIRECTORY}/preview`;
+  const preview = await startPreview(outputDirectory, apiServer.url).catch(async (error) => {
+    await apiServer.stop();
+    throw error;
+  });
   process.env.PREVIEW_URL = preview.url;
   process.env.API_URL = apiServer.url;
   return async () => {

@@ -1,13 +1,27 @@
+import { createServerBilling } from '../api/billing';
+import type { BuildConfiguration } from './buildConfiguration';
+import { createHttp } from './createHttp';
+import { createNativeCrashReporter } from './createNativeCrashReporter';
+import { createNativeGoogleSignIn } from './createNativeGoogleSignIn';
 import { createNativeHaptics } from './createNativeHaptics';
+import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeStorage } from './createNativeStorage';
+import { createNativeTokenStore } from './createNativeTokenStore';
 import { generateNativeId } from './generateNativeId';
 import { NativeDatePicker } from './NativeDatePicker';
 import type { Services } from './services';
 
-export function createNativeServices(): Services {
+export function createNativeServices(buildConfiguration: BuildConfiguration): Services {
+  const crashReporter = createNativeCrashReporter(buildConfiguration.bugsnagApiKey);
   return {
     configuration: { textScale: 1 },
     storage: createNativeStorage(),
+    tokenStore: createNativeTokenStore(),
+    http: createHttp(buildConfiguration.apiUrl),
+    network: createNativeNetwork(),
+    googleSignIn: createNativeGoogleSignIn(buildConfiguration, crashReporter),
+    createBilling: createServerBilling,
+    crashReporter,
     haptics: createNativeHaptics(),
     clock: { getTimeMs: () => Date.now() },
     DatePicker: NativeDatePicker,

@@ -1,4 +1,7 @@
+import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { Billing } from '../api/billing';
+import type { ApiClient } from '../api/createApiClient';
 
 export interface Configuration {
   /** Multiplies every font size, on top of the system's text size. 1 on a phone. */
@@ -9,6 +12,36 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  /** Maps each of `keys` to its value, or to null if it has none. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  clear(): Promise<void>;
+}
+
+/** Secure storage for the session token. Each method rejects if the storage is inaccessible. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export type GoogleSignInResult =
+  { status: 'signedIn'; idToken: string } | { status: 'cancelled' } | { status: 'unavailable' };
+
+/** Neither method rejects. */
+export interface GoogleSignIn {
+  requestIdToken(): Promise<GoogleSignInResult>;
+  /** Makes the next `requestIdToken` show the account chooser. */
+  signOut(): Promise<void>;
+}
+
+export interface Network {
+  /** Calls `listener` with the current status and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
 }
 
 export type HapticCue = 'selection' | 'error' | 'limit';
@@ -35,6 +68,13 @@ export interface DatePickerProps {
 export interface Services {
   configuration: Configuration;
   storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  /** Has the API server's base URL and the request timeout. */
+  http: AxiosInstance;
+  network: Network;
+  googleSignIn: GoogleSignIn;
+  createBilling(api: ApiClient): Billing;
+  crashReporter: CrashReporter;
   haptics: Haptics;
   clock: Clock;
   DatePicker: ComponentType<DatePickerProps>;

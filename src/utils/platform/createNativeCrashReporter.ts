@@ -1,0 +1,40 @@
+import Bugsnag, { type Event } from '@bugsnag/react-native';
+import type { CrashReporter } from './services';
+
+/** The metadata that Bugsnag's native layer collects, such as memory use and battery level. */
+const ALLOWED_METADATA_SECTIONS = ['app', 'device'];
+
+/** Bugsnag's types omit `toJSON`, which is the only way to list an event's metadata sections. */
+type SerializableEvent = Event & { toJSON(): { metaData: Record<string, unknown> } };
+
+const DISABLED_REPORTER: CrashReporter = { reportError: () => undefined };
+
+/** Leaves error classes and stack frames. Any message or metadata can quote a job or a token. */
+function redactEvent(event: Event): void {
+  for (const error of event.errors) {
+    const { errorMessage } = error;
+    // The stack parser reads a message line such as "at the gate 7:30" as a frame.
+    error.stacktrace = error.stacktrace.filter(({ file }) => !errorMessage.includes(file));
+    error.errorMessage = '[REDACTED]';
+  }
+  Object.keys((event as SerializableEvent).toJSON().metaData)
+    .filter((section) => !ALLOWED_METADATA_SECTIONS.includes(section))
+    .forEach((section) => event.clearMetadata(section));
+  event.breadcrumbs = [];
+}
+
+/** MainApplication.kt and AppDelegate.swift start the native client when `apiKey` is set. */
+export function createNativeCrashReporter(apiKey: string): CrashReporter {
+  if (apiKey === '') return DISABLED_REPORTER;
+  try {
+    // Console and network breadcrumbs hold logged values and URLs.
+    Bugsnag.start({ onError: redactEvent, onBreadcrumb: () => false });
+  } catch (error) {
+    console.warn('Crash reporting is disabled: the native Bugsnag client is not started.', error);
+    return DISABLED_REPORTER;
+  }
+  return {
+    reportError: (error) =>
+      Bugsnag.notify(error instanceof Error ? error : new Error('A non-Error value was thrown.')),
+  };
+}
