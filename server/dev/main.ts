@@ -1,16 +1,16 @@
 import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/createLogger.js';
+import { createDependencies, systemClock } from '../src/dependencies.js';
+import { createGoogleTokenVerifier } from '../src/providers/createGoogleTokenVerifier.js';
 import { startServer } from '../src/startServer.js';
 import { waitForShutdownSignal } from '../src/waitForShutdownSignal.js';
 import { createDatabaseIfMissing } from './createDatabaseIfMissing.js';
-import { DEFAULT_DATABASE_URL, describeDatabaseFailure } from './databaseUrl.js';
+import { createDevApp } from './createDevApp.js';
+import { createFakeProviders } from './createFakeProviders.js';
+import { describeDatabaseFailure } from './databaseUrl.js';
+import { DEV_ENVIRONMENT } from './devEnvironment.js';
 
-const config = parseConfig({
-  DATABASE_URL: DEFAULT_DATABASE_URL,
-  HOST: '127.0.0.1',
-  LOG_LEVEL: 'warn',
-  ...process.env,
-});
+const config = parseConfig({ ...DEV_ENVIRONMENT, ...process.env });
 
 try {
   await createDatabaseIfMissing(config.databaseUrl);
@@ -19,7 +19,14 @@ try {
   process.exit(1);
 }
 
-const server = await startServer(config, createLogger(config.logLevel));
+const providers = createFakeProviders(systemClock);
+if (process.env.GOOGLE_CLIENT_IDS) {
+  providers.googleTokenVerifier = createGoogleTokenVerifier(config);
+}
+const logger = createLogger(config.logLevel);
+const dependencies = createDependencies({ config, logger, providers, clock: systemClock });
+
+const server = await startServer(createDevApp(dependencies), dependencies);
 console.log(`API server: http://${config.host}:${server.port}`);
 
 await waitForShutdownSignal();

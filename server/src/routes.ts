@@ -1,5 +1,15 @@
+import { accountRoutes } from './features/accounts/routes.js';
 import { getHealthRoute } from './features/health/routes.js';
+import { jobRoutes } from './features/jobs/routes.js';
+import { sessionRoutes } from './features/sessions/routes.js';
+import { subscriptionRoutes } from './features/subscriptions/routes.js';
 import type { Route } from './http/defineRoute.js';
 
 /** The routes that the server mounts and openapi.json describes. */
-export const routes: readonly Route[] = [getHealthRoute];
+export const routes: readonly Route[] = [
+  getHealthRoute,
+  ...sessionRoutes,
+  ...accountRoutes,
+  ...subscriptionRoutes,
+  ...jobRoutes,
+];

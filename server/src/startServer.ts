@@ -1,15 +1,15 @@
-import type { Logger } from 'pino';
-import type { Config } from './config.js';
-import { createApp } from './createApp.js';
-import { createDatabase } from './database/createDatabase.js';
+import type { Express } from 'express';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from './database/migrateDatabase.js';
+import type { Dependencies } from './dependencies.js';
 import { startHttpServer, type RunningServer } from './http/startHttpServer.js';
 
 /** Migrates the database, then listens. `stop` drains the requests before it closes the pool. */
-export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
+export async function startServer(
+  app: Express,
+  { config, database }: Dependencies,
+): Promise<RunningServer> {
   await migrateDatabase(config.databaseUrl, MIGRATIONS_DIRECTORY);
-  const database = createDatabase(config.databaseUrl, logger);
-  const httpServer = await startHttpServer(createApp({ database, logger }), config);
+  const httpServer = await startHttpServer(app, config);
   return {
     port: httpServer.port,
     async stop() {

@@ -8,6 +8,8 @@ const QUERY_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,

@@ -1,6 +1,11 @@
 import { Router, type Request, type RequestHandler } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
+import {
+  createAuthenticator,
+  type Authenticator,
+} from '../features/sessions/createAuthenticator.js';
+import { requirePaidTier } from '../features/subscriptions/tier.js';
 import { ApiError } from './apiError.js';
 import type { RequestSchemas, Route } from './defineRoute.js';
 import { handleError, handleUnknownRoute } from './errorHandlers.js';
@@ -32,15 +37,31 @@ function parseRequestPart<Output>(
   });
 }
 
-function createRequestHandler(route: Route, dependencies: Dependencies): RequestHandler {
+function createRequestHandler(
+  route: Route,
+  authenticate: Authenticator,
+  dependencies: Dependencies,
+): RequestHandler {
   const { params, query, body } = route.request;
   return async (request, response) => {
+    const authentication =
+      route.access === 'public' ? undefined : await authenticate(request.headers.authorization);
+    if (authentication && route.access === 'paid') {
+      requirePaidTier(authentication.user, dependencies.clock.getNow());
+    }
+    if (body) {
+      await parseJsonBody(request, response);
+    }
     const parsedRequest = {
+      ...authentication,
+      // `request.ip` is undefined once the client has disconnected.
+      ipAddress: request.ip ?? 'unknown',
       params: params && parseRequestPart(request, 'params', params),
       query: query && parseRequestPart(request, 'query', query),
       body: body && parseRequestPart(request, 'body', body),
     };
     const result = await route.handleRequest(parsedRequest, dependencies);
+    response.set('Cache-Control', 'no-store');
     // Parsing strips undeclared properties, such as the other columns of a database row.
     response.status(route.response.status).json(route.response.schema.parse(result));
   };
@@ -49,11 +70,11 @@ function createRequestHandler(route: Route, dependencies: Dependencies): Request
 /** Mounts `routes`, and answers every other request and every failure in the error format. */
 export function createRouter(routes: readonly Route[], dependencies: Dependencies): Router {
   const router = Router();
-  router.use(parseJsonBody);
+  const authenticate = createAuthenticator(dependencies);
   for (const route of routes) {
     router[route.method](
       convertToExpressPath(route.path),
-      createRequestHandler(route, dependencies),
+      createRequestHandler(route, authenticate, dependencies),
     );
   }
   router.use(handleUnknownRoute);

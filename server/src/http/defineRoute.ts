@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
+import type { Authentication } from '../features/sessions/createAuthenticator.js';
 
-export type Access = 'public';
+/** `user` requires a session token. `paid` also requires a trial or subscription in effect. */
+export type Access = 'public' | 'user' | 'paid';
 
 export interface RequestSchemas {
   params?: z.ZodObject;
@@ -12,7 +14,13 @@ export interface RequestSchemas {
 /** The parsed value of each request part that `Schemas` declares. */
 type ParsedRequest<Schemas> = { [Part in keyof Schemas]: z.output<Schemas[Part]> };
 
+/** What the handler knows about the sender at each access level. */
+type Caller<RouteAccess extends Access> = { ipAddress: string } & (RouteAccess extends 'public'
+  ? unknown
+  : Authentication);
+
 export interface Route<
+  RouteAccess extends Access = Access,
   Schemas extends RequestSchemas = RequestSchemas,
   ResponseSchema extends z.ZodType = z.ZodType,
 > {
@@ -21,20 +29,23 @@ export interface Route<
   method: 'get' | 'post' | 'put' | 'delete';
   /** In OpenAPI syntax: `/jobs/{id}`. */
   path: string;
-  access: Access;
+  access: RouteAccess;
   request: Schemas;
+  /** Status 204 takes `z.void()` as its schema. */
   response: { status: number; description: string; schema: ResponseSchema };
   /** The description of each status that the handler throws as an ApiError. */
   errors: Record<number, string>;
   handleRequest(
-    request: ParsedRequest<Schemas>,
+    request: ParsedRequest<Schemas> & Caller<RouteAccess>,
     dependencies: Dependencies,
   ): Promise<z.input<ResponseSchema>>;
 }
 
-/** Infers the parameter and return types of `route.handleRequest` from the route's schemas. */
-export function defineRoute<Schemas extends RequestSchemas, ResponseSchema extends z.ZodType>(
-  route: Route<Schemas, ResponseSchema>,
-): Route<Schemas, ResponseSchema> {
+/** Infers the parameter and return types of `route.handleRequest` from the access and schemas. */
+export function defineRoute<
+  RouteAccess extends Access,
+  Schemas extends RequestSchemas,
+  ResponseSchema extends z.ZodType,
+>(route: Route<RouteAccess, Schemas, ResponseSchema>): Route<RouteAccess, Schemas, ResponseSchema> {
   return route;
 }

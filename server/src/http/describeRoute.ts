@@ -3,7 +3,20 @@ import type { z } from 'zod';
 import { apiErrorSchema } from './apiError.js';
 import type { Access, Route } from './defineRoute.js';
 
-const SECURITY_BY_ACCESS: Record<Access, RouteConfig['security']> = { public: [] };
+export const SECURITY_SCHEME_NAME = 'sessionToken';
+
+const AUTHENTICATION_ERROR =
+  'unauthenticated: the token is missing, invalid, expired or signed out. ' +
+  'account_deleted: the account of the token no longer exists.';
+
+const ERRORS_BY_ACCESS: Record<Access, Route['errors']> = {
+  public: {},
+  user: { 401: AUTHENTICATION_ERROR },
+  paid: {
+    401: AUTHENTICATION_ERROR,
+    403: 'subscription_required: no trial or subscription is in effect.',
+  },
+};
 
 function describeJsonContent(schema: z.ZodType): ZodContentObject {
   return { 'application/json': { schema } };
@@ -16,10 +29,11 @@ export function describeRoute(route: Route): RouteConfig {
   const errorContent = describeJsonContent(apiErrorSchema);
 
   const responses: RouteConfig['responses'] = {
-    [status]: { description, content: describeJsonContent(schema) },
+    [status]: { description, content: status === 204 ? undefined : describeJsonContent(schema) },
     default: { description: 'An invalid request or an unexpected error.', content: errorContent },
   };
-  for (const [errorStatus, errorDescription] of Object.entries(route.errors)) {
+  const errors = { ...ERRORS_BY_ACCESS[route.access], ...route.errors };
+  for (const [errorStatus, errorDescription] of Object.entries(errors)) {
     responses[errorStatus] = { description: errorDescription, content: errorContent };
   }
 
@@ -27,7 +41,7 @@ export function describeRoute(route: Route): RouteConfig {
     operationId: route.operationId,
     method: route.method,
     path: route.path,
-    security: SECURITY_BY_ACCESS[route.access],
+    security: route.access === 'public' ? [] : [{ [SECURITY_SCHEME_NAME]: [] }],
     request: {
       params,
       query,

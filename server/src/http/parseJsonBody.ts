@@ -1,4 +1,4 @@
-import { json, type NextFunction, type Request, type Response } from 'express';
+import { json, type Request, type Response } from 'express';
 import { ApiError } from './apiError.js';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
@@ -15,9 +15,11 @@ function convertParserError(error: unknown): ApiError {
   return new ApiError(400, { code: 'malformed_json', message: 'The body is not valid JSON.' });
 }
 
-/** `express.json`, with its failures converted to ApiError. */
-export function parseJsonBody(request: Request, response: Response, next: NextFunction): void {
-  jsonParser(request, response, (error?: unknown) => {
-    next(error ? convertParserError(error) : undefined);
+/** Sets `request.body` with `express.json`, and converts its failures to ApiError. */
+export function parseJsonBody(request: Request, response: Response): Promise<void> {
+  return new Promise((resolve, reject) => {
+    jsonParser(request, response, (error?: unknown) =>
+      error ? reject(convertParserError(error)) : resolve(),
+    );
   });
 }
