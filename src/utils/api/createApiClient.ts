@@ -1,0 +1,76 @@
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+import { ApiFailure } from './apiFailure';
+import type { Account, Job, Session } from './generated/types.gen';
+import { zAccount, zDeleteJobResponse, zSaveJobResponse, zSession } from './generated/zod.gen';
+import { type ReceivedJobChanges, receivedJobChangesSchema } from './receivedJobChanges';
+import { sendRequest } from './sendRequest';
+
+interface Mutation {
+  mutationId: string;
+  baseRevision: number;
+}
+
+/** One method per operationId. Each resolves to a validated reply or throws `ApiFailure`. */
+export interface ApiClient {
+  signInWithGoogle(request: { idToken: string }): Promise<Session>;
+  refreshSession(): Promise<Session>;
+  deleteSession(): Promise<void>;
+  getAccount(): Promise<Account>;
+  deleteAccount(): Promise<void>;
+  startTrial(): Promise<Account>;
+  purchaseSubscription(request: { receipt: string }): Promise<Account>;
+  listJobs(request: { cursor: number }): Promise<ReceivedJobChanges>;
+  saveJob(request: Mutation & { job: Job }): Promise<{ revision: number }>;
+  deleteJob(request: Mutation & { id: string }): Promise<{ revision: number }>;
+}
+
+export function createApiClient(
+  http: AxiosInstance,
+  getToken: () => Promise<string | null>,
+): ApiClient {
+  async function addToken(config: AxiosRequestConfig): Promise<AxiosRequestConfig> {
+    const token = await getToken();
+    return token === null ? config : { ...config, headers: { Authorization: `Bearer ${token}` } };
+  }
+
+  async function requestBody<Body>(
+    schema: z.ZodType<Body>,
+    config: AxiosRequestConfig,
+  ): Promise<Body> {
+    const { status, data } = await sendRequest(http, config);
+    const result = schema.safeParse(data);
+    if (!result.success) throw new ApiFailure({ kind: 'unavailable', status });
+    return result.data;
+  }
+
+  async function requestUserBody<Body>(
+    schema: z.ZodType<Body>,
+    config: AxiosRequestConfig,
+  ): Promise<Body> {
+    return requestBody(schema, await addToken(config));
+  }
+
+  async function requestDeletion(url: string): Promise<void> {
+    const { status } = await sendRequest(http, await addToken({ method: 'DELETE', url }));
+    // A captive portal answers 200, which must not count as a deletion.
+    if (status !== 204) throw new ApiFailure({ kind: 'unavailable', status });
+  }
+
+  return {
+    signInWithGoogle: (data) =>
+      requestBody(zSession, { method: 'POST', url: '/auth/google', data }),
+    refreshSession: () => requestUserBody(zSession, { method: 'POST', url: '/auth/refresh' }),
+    deleteSession: () => requestDeletion('/auth/session'),
+    getAccount: () => requestUserBody(zAccount, { method: 'GET', url: '/account' }),
+    deleteAccount: () => requestDeletion('/account'),
+    startTrial: () => requestUserBody(zAccount, { method: 'POST', url: '/subscription/trial' }),
+    purchaseSubscription: (data) =>
+      requestUserBody(zAccount, { method: 'POST', url: '/subscription/purchase', data }),
+    listJobs: (params) =>
+      requestUserBody(receivedJobChangesSchema, { method: 'GET', url: '/jobs', params }),
+    saveJob: (data) => requestUserBody(zSaveJobResponse, { method: 'PUT', url: '/jobs', data }),
+    deleteJob: ({ id, ...params }) =>
+      requestUserBody(zDeleteJobResponse, { method: 'DELETE', url: `/jobs/${id}`, params }),
+  };
+}
