@@ -14,8 +14,12 @@ import { ElementEditorScreen } from '../screens/elementEditor/ElementEditorScree
 import { JobDetailsScreen } from '../screens/jobDetails/JobDetailsScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
 import { LastTruckScreen } from '../screens/lastTruck/LastTruckScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PourScreen } from '../screens/pour/PourScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { useSessionLifecycle } from '../shared/useSessionLifecycle';
+import { useSyncLifecycle } from '../shared/useSyncLifecycle';
 import type { Theme } from '../ui/theme';
 import { useReducedMotion } from '../ui/useReducedMotion';
 import type { RootStackParamList } from './routes';
@@ -36,6 +40,8 @@ export function RootNavigator(): ReactElement {
   const [initialState] = useState(() => ({
     routes: [{ name: 'Tabs' }, ...selectRestorableRoutes(store.getState())],
   }));
+  useSessionLifecycle();
+  useSyncLifecycle();
 
   return (
     <NavigationContainer
@@ -55,6 +61,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CutList" component={CutListScreen} />
         <Stack.Screen name="Pour" component={PourScreen} />
         <Stack.Screen name="LastTruck" component={LastTruckScreen} />
+        <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
@@ -27,6 +28,8 @@ interface ButtonProps {
   /** The accessible name, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
   isDisabled?: boolean;
+  /** Replaces `icon` with a spinner and ignores presses. */
+  isBusy?: boolean;
   flex?: number;
 }
 
@@ -38,6 +41,7 @@ export function Button({
   trailingIcon,
   accessibilityLabel = label,
   isDisabled,
+  isBusy = false,
   flex,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +51,8 @@ export function Button({
   return (
     <Touchable
       label={accessibilityLabel}
-      onPress={onPress}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
       disabled={isDisabled}
       style={[
         { flex, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
@@ -56,7 +61,8 @@ export function Button({
         border && { borderColor: colors[border], borderWidth: 1 },
       ]}
     >
-      {icon && <Icon glyph={icon} color={content} size={20} />}
+      {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {icon && !isBusy && <Icon glyph={icon} color={content} size={20} />}
       <Text variant={variant === 'primary' ? 'button' : 'title'} color={content} align="center">
         {label}
       </Text>

@@ -20,6 +20,8 @@ import { TabHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { AccountSection } from './AccountSection';
+import { PlanCard } from './PlanCard';
 
 const SHORT_LOAD: FieldRule = { kind: 'volume', range: shortLoadYdSchema };
 const UNIT_SYSTEMS: readonly UnitSystem[] = ['imperial', 'metric'];
@@ -48,6 +50,8 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('settings.title')} />
       <KeypadFormLayout keypadForm={numberForm}>
+        <PlanCard />
+        <AccountSection />
         <SectionTitle>{t('settings.units')}</SectionTitle>
         <SegmentedControl
           label={t('settings.units')}

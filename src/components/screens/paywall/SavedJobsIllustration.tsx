@@ -1,0 +1,67 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import type { Drawing, DrawingContext } from '../../../utils/drawing/drawing';
+import { drawFoundationPlan } from '../../../utils/drawing/foundation/drawFoundationPlan';
+import { SAMPLE_ELEMENTS } from '../../../utils/drawing/sampleElements';
+import { DrawingCanvas } from '../../drawing/DrawingCanvas';
+import { ElementThumbnail } from '../../drawing/ElementThumbnail';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+const PlanSheet = styled.View`
+  overflow: hidden;
+  border: 1.5px solid ${({ theme }) => theme.colors.canvasMuted};
+  border-radius: 12px;
+  background-color: ${({ theme }) => theme.colors.canvas};
+`;
+
+const TitleStrip = styled.View`
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  padding: 5px 10px;
+  background-color: ${({ theme }) => theme.colors.canvasTrack};
+`;
+
+function drawSamplePlan(context: DrawingContext): Drawing {
+  return drawFoundationPlan(SAMPLE_ELEMENTS.foundation.params, context);
+}
+
+function BackSheet({ type, side }: { type: 'slab' | 'steps'; side: -1 | 1 }): ReactElement {
+  const { t } = useTranslation();
+  const transform = [{ translateX: side * 132 }, { rotate: `${side * 9}deg` }];
+  return (
+    <PlanSheet style={{ position: 'absolute', opacity: 0.7, transform }}>
+      <ElementThumbnail element={SAMPLE_ELEMENTS[type]} size={104} />
+      <TitleStrip style={{ justifyContent: side < 0 ? 'flex-start' : 'flex-end' }}>
+        <Text variant="captionStrong" color="canvasLine" allowFontScaling={false}>
+          {t(`paywall.sampleJobs.${type}`)}
+        </Text>
+      </TitleStrip>
+    </PlanSheet>
+  );
+}
+
+/** Three saved jobs as a fan of plan sheets. */
+export function SavedJobsIllustration(): ReactElement {
+  const { t } = useTranslation();
+  const jobName = t('paywall.sampleJobs.foundation');
+  return (
+    <Row justify="center" style={{ alignSelf: 'stretch' }}>
+      <BackSheet type="slab" side={-1} />
+      <BackSheet type="steps" side={1} />
+      <PlanSheet style={{ width: 204 }}>
+        <DrawingCanvas height={152} accessibilityLabel={jobName} createDrawing={drawSamplePlan} />
+        <TitleStrip>
+          <Text variant="captionStrong" color="canvasLine" allowFontScaling={false}>
+            {jobName}
+          </Text>
+          <Icon glyph={CloudCheck} color="rebar" size={18} />
+        </TitleStrip>
+      </PlanSheet>
+    </Row>
+  );
+}

@@ -1,0 +1,21 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ComponentType } from 'react';
+import type { PaidFeature } from '../../navigation/routes';
+import type { IconGlyph } from '../../ui/Icon';
+import { SavedJobsIllustration } from './SavedJobsIllustration';
+
+interface PaidFeatureEntry {
+  icon: IconGlyph;
+  /** Heads the paywall that this feature opens. */
+  Illustration: ComponentType;
+}
+
+/** In display order. A feature's text is under `paywall.features.<feature>`. */
+export const PAID_FEATURES: Record<PaidFeature, PaidFeatureEntry> = {
+  savedJobs: { icon: CloudCheck, Illustration: SavedJobsIllustration },
+};
+
+export function listPaidFeatures(firstFeature: PaidFeature): PaidFeature[] {
+  const features = Object.keys(PAID_FEATURES) as PaidFeature[];
+  return [firstFeature, ...features.filter((feature) => feature !== firstFeature)];
+}
