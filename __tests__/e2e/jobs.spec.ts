@@ -30,7 +30,7 @@ test.describe('over a draft', () => {
 
   test('declining to replace keeps the draft', async ({ page }) => {
     await tapButton(page, 'New job');
-    await tapButton(page, 'Keep my draft');
+    await tapButton(page, 'Close');
     await expect(page.getByRole('button', { name: /^Alder St\. ranch/ })).toBeVisible();
   });
 

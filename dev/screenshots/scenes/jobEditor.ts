@@ -5,6 +5,7 @@ import {
   openFullJob,
   openStoredJob,
 } from '../../../__tests__/e2e/support/jobActions';
+import { getJobRow, signInWithJobs } from '../../../__tests__/e2e/support/savedJobs';
 
 const LONG_NAME = 'Whitaker-Montgomery residence, detached three-car garage and the north RV apron';
 
@@ -41,4 +42,24 @@ export async function showLongNameAndUndo(page: Page): Promise<void> {
 export async function showLimit(page: Page): Promise<void> {
   await openFullJob(page);
   await tapButton(page, 'Add element');
+}
+
+export async function showSaved(page: Page): Promise<void> {
+  await signInWithJobs(page);
+  await getJobRow(page, 'Alder St. ranch').tap();
+}
+
+export async function showReadOnly(page: Page): Promise<void> {
+  await signInWithJobs(page, 'expired');
+  await getJobRow(page, 'Driveway').tap();
+}
+
+export async function showReadOnlyDetails(page: Page): Promise<void> {
+  await showReadOnly(page);
+  await tapButton(page, /^Job details/);
+}
+
+export async function showReadOnlyResults(page: Page): Promise<void> {
+  await showReadOnly(page);
+  await tapButton(page, 'Results');
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { selectElementDraft } from '../../state/editor/editorSelectors';
 import { elementDraftChanged } from '../../state/editor/editorSlice';
 import { useAppStore } from '../../state/hooks';
@@ -7,14 +6,16 @@ import { selectJob } from '../../state/jobs/jobSelectors';
 import { selectUnitSystem } from '../../state/settings/settingsSlice';
 import { createDraftFromElement } from '../../utils/job/forms/elementDraft';
 import type { RootNavigation } from '../navigation/routes';
+import { useRequireEditable } from './useRequireEditable';
 
 /** Returns a function that opens an element's editor, resuming its draft if it has one. */
 export function useOpenElement(jobId: string): (elementId: string) => void {
   const store = useAppStore();
   const navigation = useNavigation<RootNavigation>();
+  const requireEditable = useRequireEditable(jobId);
 
-  return useCallback(
-    (elementId) => {
+  return (elementId) =>
+    requireEditable(() => {
       const state = store.getState();
       if (!selectElementDraft(state, elementId)) {
         const element = selectJob(state, jobId)?.elements.find(({ id }) => id === elementId);
@@ -23,7 +24,5 @@ export function useOpenElement(jobId: string): (elementId: string) => void {
         store.dispatch(elementDraftChanged(draft));
       }
       navigation.navigate('ElementEditor', { elementId, isShortcut: false });
-    },
-    [jobId, navigation, store],
-  );
+    });
 }

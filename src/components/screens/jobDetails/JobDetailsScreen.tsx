@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectInvalidJobInputs } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
-import { selectJob } from '../../../state/jobs/jobSelectors';
+import { selectIsJobEditable, selectJob } from '../../../state/jobs/jobSelectors';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import type { JobDetailsField, RootScreenProps } from '../../navigation/routes';
 import { KeypadFormLayout } from '../../shared/form/KeypadFormLayout';
@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { JobTextField } from './JobTextField';
+import { ReadOnlyJobDetails } from './ReadOnlyJobDetails';
 import { RebarSection } from './RebarSection';
 import { useJobNumberForm } from './useJobNumberForm';
 
@@ -76,6 +77,8 @@ export function JobDetailsScreen({
   route: { params },
 }: RootScreenProps<'JobDetails'>): ReactElement | null {
   const job = useAppSelector((state) => selectJob(state, params.jobId));
+  const isEditable = useAppSelector((state) => selectIsJobEditable(state, params.jobId));
   if (!job) return null;
+  if (!isEditable) return <ReadOnlyJobDetails job={job} onClose={navigation.goBack} />;
   return <JobDetailsForm job={job} initialField={params.field} onClose={navigation.goBack} />;
 }

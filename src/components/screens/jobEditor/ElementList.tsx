@@ -1,9 +1,11 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { selectUnfinishedDrafts } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
+import { selectIsJobEditable } from '../../../state/jobs/jobSelectors';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
 import type { Order } from '../../../utils/takeoff/takeoff';
@@ -11,6 +13,7 @@ import { ElementThumbnail } from '../../drawing/ElementThumbnail';
 import { ROW_THUMBNAIL_SIZE, TakeoffRow } from '../../shared/TakeoffRow';
 import { UnfinishedThumbnail } from '../../shared/UnfinishedThumbnail';
 import { useOpenElement } from '../../shared/useOpenElement';
+import { useRequireEditable } from '../../shared/useRequireEditable';
 import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { IconButton } from '../../ui/IconButton';
@@ -40,6 +43,8 @@ export function ElementList({ job, order, checkAddition }: ElementListProps): Re
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openElement = useOpenElement(job.id);
+  const requireEditable = useRequireEditable(job.id);
+  const isEditable = useAppSelector((state) => selectIsJobEditable(state, job.id));
   const drafts: NamedDraft[] = useAppSelector(
     (state) => selectUnfinishedDrafts(state, job.id),
     haveSameNames,
@@ -77,9 +82,9 @@ export function ElementList({ job, order, checkAddition }: ElementListProps): Re
                 </Column>
                 <IconButton
                   label={t('jobEditor.moreFor', { name: element.name })}
-                  icon={EllipsisVertical}
+                  icon={isEditable ? EllipsisVertical : Lock}
                   color="textMuted"
-                  onPress={() => setMenuElement(element)}
+                  onPress={() => requireEditable(() => setMenuElement(element))}
                 />
               </Row>
               {draft && <UnfinishedBar draft={draft} label={t('jobEditor.unfinishedChanges')} />}
@@ -98,7 +103,7 @@ export function ElementList({ job, order, checkAddition }: ElementListProps): Re
           </View>
         ))}
       </ListCard>
-      {menuElement && (
+      {menuElement && isEditable && (
         <ElementMenu
           job={job}
           element={menuElement}

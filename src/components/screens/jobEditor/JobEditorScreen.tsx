@@ -1,15 +1,18 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectUnfinishedDrafts } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
-import { selectJob } from '../../../state/jobs/jobSelectors';
+import { selectIsJobEditable, selectJob } from '../../../state/jobs/jobSelectors';
 import type { JobElement } from '../../../utils/api/generated/types.gen';
 import { hasPourControls } from '../../../utils/job/pours';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ElementShortcuts } from '../../shared/ElementShortcuts';
+import { ReadOnlyNotice } from '../../shared/ReadOnlyNotice';
 import { UndoSnackbar } from '../../shared/UndoSnackbar';
+import { useRequireEditable } from '../../shared/useRequireEditable';
 import { useStartElement } from '../../shared/useStartElement';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenContent } from '../../ui/Screen';
@@ -22,6 +25,7 @@ import { JobSummaryCard } from './JobSummaryCard';
 import { LimitNotice } from './LimitNotice';
 import { OrderFooter } from './OrderFooter';
 import { PourList } from './PourList';
+import { SaveStatus } from './SaveStatus';
 import { useJobLimits } from './useJobLimits';
 
 export function JobEditorScreen({
@@ -34,6 +38,8 @@ export function JobEditorScreen({
   const unfinishedCount = useAppSelector((state) => selectUnfinishedDrafts(state, jobId).length);
   const order = useMemo(() => job && calculateOrder(job), [job]);
   const startElement = useStartElement();
+  const isEditable = useAppSelector((state) => selectIsJobEditable(state, jobId));
+  const requireEditable = useRequireEditable(jobId);
   const limits = useJobLimits(jobId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -41,13 +47,16 @@ export function JobEditorScreen({
 
   function addElement(type: JobElement['type']): void {
     setIsPickerOpen(false);
-    startElement({ jobId, type, isShortcut: false });
+    requireEditable(() => startElement({ jobId, type, isShortcut: false }));
   }
 
   return (
     <Screen>
-      <ScreenHeader title={job.name} onBack={navigation.goBack} />
+      <ScreenHeader title={job.name} onBack={navigation.goBack}>
+        <SaveStatus jobId={jobId} />
+      </ScreenHeader>
       <ScreenContent>
+        <ReadOnlyNotice jobId={jobId} />
         <JobSummaryCard
           job={job}
           onOpen={(field) => navigation.navigate('JobDetails', { jobId, field })}
@@ -62,9 +71,9 @@ export function JobEditorScreen({
             <SectionTitle>{t('jobEditor.elements')}</SectionTitle>
             <ElementList job={job} order={order} checkAddition={limits.checkAddition} />
             <Button
-              icon={Plus}
+              icon={isEditable ? Plus : Lock}
               label={t('jobEditor.addElement')}
-              onPress={() => setIsPickerOpen(limits.checkAddition())}
+              onPress={() => requireEditable(() => setIsPickerOpen(limits.checkAddition()))}
             />
             {hasPourControls(job) && (
               <PourList

@@ -1,24 +1,45 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../../state/hooks';
-import { selectHasWriteFailed } from '../../../state/persistence/persistenceSlice';
-import type { Job } from '../../../utils/api/generated/types.gen';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
 import { ElementThumbnail } from '../../drawing/ElementThumbnail';
+import type { RootNavigation } from '../../navigation/routes';
+import { useServices } from '../../shared/ServicesContext';
 import { ROW_THUMBNAIL_SIZE, TakeoffRow } from '../../shared/TakeoffRow';
-import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
 import { UnfinishedThumbnail } from '../../shared/UnfinishedThumbnail';
-import { Badge } from '../../ui/Badge';
 import { useFormatter } from '../../ui/FormatterContext';
-import { Row } from '../../ui/Stack';
+import { ListRow } from '../../ui/ListRow';
+import { describeSaveDate } from './describeSaveDate';
+import type { JobListItem } from './jobListItems';
+import { JobMarks } from './JobMarks';
 
-export function JobRow({ job, onPress }: { job: Job; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+/** Calculates its own yards, so the list pays only for the rows that it renders. */
+export function JobRow({ item }: { item: JobListItem }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
   const formatter = useFormatter();
-  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
-  const order = useMemo(() => calculateOrder(job), [job]);
+  const { clock } = useServices();
+  const job = item.syncStatus === 'needsUpdate' ? null : item.job;
+  const order = useMemo(() => job && calculateOrder(job), [job]);
+  const emptyThumbnail = <UnfinishedThumbnail size={ROW_THUMBNAIL_SIZE} />;
+
+  if (!job || !order) {
+    return (
+      <ListRow
+        title={item.job.name}
+        subtitle={t('jobs.needsUpdateMessage')}
+        leading={emptyThumbnail}
+      >
+        <JobMarks item={item} />
+      </ListRow>
+    );
+  }
+
   const [firstElement] = job.elements;
+  const date =
+    item.syncStatus === 'draft'
+      ? t('jobs.draft')
+      : describeSaveDate(new Date(item.updatedAtMs), new Date(clock.getTimeMs()), i18n);
   const contents = firstElement
     ? t('jobs.elementCount', { count: job.elements.length })
     : t('jobs.noYards');
@@ -26,21 +47,18 @@ export function JobRow({ job, onPress }: { job: Job; onPress: () => void }): Rea
   return (
     <TakeoffRow
       title={job.name}
-      subtitle={[job.customerName || t('jobs.draft'), contents].join(' · ')}
+      subtitle={[date, job.customerName || contents].join(' · ')}
       thumbnail={
         firstElement ? (
           <ElementThumbnail element={firstElement} size={ROW_THUMBNAIL_SIZE} />
         ) : (
-          <UnfinishedThumbnail size={ROW_THUMBNAIL_SIZE} />
+          emptyThumbnail
         )
       }
       volume={firstElement && formatter.formatOrderedVolume(order.orderedYd)}
-      onPress={onPress}
+      onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
     >
-      <Row isWrapping gap={4} style={{ marginTop: 3, maxWidth: '100%' }}>
-        <UnfinishedBadges jobId={job.id} />
-        {!hasWriteFailed && <Badge icon={Smartphone} label={t('jobs.savedOnPhone')} />}
-      </Row>
+      <JobMarks item={item} />
     </TakeoffRow>
   );
 }

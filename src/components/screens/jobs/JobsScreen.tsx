@@ -1,37 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Truck from 'lucide-react-native/icons/truck';
-import { type ReactElement, useState } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { selectDraftJobWithContent } from '../../../state/jobs/jobSelectors';
 import { startJob } from '../../../state/jobs/jobThunks';
+import { selectIsOnline, selectIsSessionExpired } from '../../../state/session/sessionSelectors';
+import { selectHasPullFailed, selectIsFirstPullPending } from '../../../state/sync/syncSelectors';
+import { syncJobs } from '../../../state/sync/syncThunks';
 import type { JobElement } from '../../../utils/api/generated/types.gen';
-import { EmptyPlan } from '../../drawing/EmptyPlan';
 import type { RootNavigation } from '../../navigation/routes';
-import { ConfirmSheet } from '../../shared/ConfirmSheet';
 import { ElementShortcuts } from '../../shared/ElementShortcuts';
 import { useServices } from '../../shared/ServicesContext';
 import { UndoSnackbar } from '../../shared/UndoSnackbar';
+import { useReplaceDraft } from '../../shared/useReplaceDraft';
 import { useStartElement } from '../../shared/useStartElement';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { Logo } from '../../ui/Logo';
-import { Screen, ScreenContent } from '../../ui/Screen';
-import { TabHeader } from '../../ui/ScreenHeader';
+import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { Column } from '../../ui/Stack';
 import { StatusView } from '../../ui/StatusView';
 import { SCREEN_MARGIN } from '../../ui/theme';
-import { useTextScale } from '../../ui/useTextScale';
-import { JobRow } from './JobRow';
-
-type StartTarget = JobElement['type'] | 'jobEditor';
-
-/** The height that the empty state's other parts take at the default text size. */
-const EMPTY_STATE_FIXED_HEIGHT = 560;
-const MIN_PLAN_HEIGHT = 120;
-const MAX_PLAN_HEIGHT = 250;
+import { EmptyJobs } from './EmptyJobs';
+import { JobList } from './JobList';
+import { searchJobs } from './jobListItems';
+import { JobListSkeleton } from './JobListSkeleton';
+import { JobsHeader } from './JobsHeader';
+import { JobsNotices } from './JobsNotices';
+import { SearchField } from './SearchField';
+import { ShortcutBar } from './ShortcutBar';
+import { useJobListItems } from './useJobListItems';
+import { useLeaveUnavailableJob } from './useLeaveUnavailableJob';
+import { useRefusedSavePaywall } from './useRefusedSavePaywall';
 
 export function JobsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,67 +39,94 @@ export function JobsScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const services = useServices();
   const startElement = useStartElement();
-  const draftJob = useAppSelector(selectDraftJobWithContent);
-  const [pendingTarget, setPendingTarget] = useState<StartTarget | null>(null);
-  const freeHeight = useWindowDimensions().height - EMPTY_STATE_FIXED_HEIGHT * useTextScale();
+  const { requestReplacement, sheet } = useReplaceDraft();
+  const { deletedJobName, clearDeletedJobName } = useLeaveUnavailableJob();
+  useRefusedSavePaywall();
+  const isLoading = useAppSelector(
+    (state) => selectIsFirstPullPending(state) && selectIsOnline(state),
+  );
+  const mayHaveUnlistedJobs = useAppSelector(
+    (state) =>
+      selectIsFirstPullPending(state) ||
+      selectHasPullFailed(state) ||
+      selectIsSessionExpired(state),
+  );
+  const [queryText, setQueryText] = useState('');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = useJobListItems();
+  const hasSavedJobs = items.some(({ syncStatus }) => syncStatus !== 'draft');
+  const query = hasSavedJobs ? queryText : '';
+  const matches = useMemo(() => searchJobs(items, query), [items, query]);
 
-  function startTakeoff(target: StartTarget): void {
-    const jobId = services.generateId();
-    dispatch(startJob(jobId, t('jobs.defaultName')));
-    if (target === 'jobEditor') navigation.navigate('JobEditor', { jobId });
-    else startElement({ jobId, type: target, isShortcut: true });
+  function startTakeoff(target: JobElement['type'] | 'jobEditor'): void {
+    requestReplacement(() => {
+      const jobId = services.generateId();
+      dispatch(startJob(jobId, t('jobs.defaultName')));
+      setQueryText('');
+      if (target === 'jobEditor') navigation.navigate('JobEditor', { jobId });
+      else startElement({ jobId, type: target, isShortcut: true });
+    });
   }
 
-  const requestStart = draftJob ? setPendingTarget : startTakeoff;
+  async function refreshJobs(): Promise<void> {
+    setIsRefreshing(true);
+    await dispatch(syncJobs());
+    setIsRefreshing(false);
+  }
+
+  function renderListEnd(): ReactElement | null {
+    if (isLoading) return <JobListSkeleton />;
+    if (!hasSavedJobs) {
+      const isKnownEmpty = items.length === 0 && !mayHaveUnlistedJobs;
+      return (
+        <>
+          {isKnownEmpty ? <EmptyJobs /> : <SectionTitle>{t('jobs.startTakeoff')}</SectionTitle>}
+          <ElementShortcuts onSelect={startTakeoff} />
+        </>
+      );
+    }
+    if (matches.length > 0) return null;
+    return (
+      <StatusView icon={Search} title={t('jobs.noMatchTitle')} message={t('jobs.noMatchMessage')} />
+    );
+  }
+
+  const notices = (
+    <JobsNotices
+      deletedJobName={deletedJobName}
+      onDismissDeletion={clearDeletedJobName}
+      isRefreshing={isRefreshing}
+      onRetry={refreshJobs}
+    />
+  );
 
   return (
     <Screen>
-      <TabHeader title={t('jobs.title')} leading={<Logo size={36} />}>
-        <Button
-          variant="text"
-          icon={Truck}
-          label={t('lastTruck.title')}
-          onPress={() => navigation.navigate('LastTruck')}
-        />
-      </TabHeader>
-      <ScreenContent>
-        {draftJob ? (
-          <>
-            <Card>
-              <JobRow
-                job={draftJob}
-                onPress={() => navigation.navigate('JobEditor', { jobId: draftJob.id })}
-              />
-            </Card>
-            <SectionTitle>{t('jobs.startTakeoff')}</SectionTitle>
-          </>
-        ) : (
-          <>
-            <EmptyPlan height={Math.max(MIN_PLAN_HEIGHT, Math.min(freeHeight, MAX_PLAN_HEIGHT))} />
-            <StatusView title={t('jobs.emptyTitle')} message={t('jobs.emptyMessage')} />
-          </>
-        )}
-        <ElementShortcuts onSelect={requestStart} />
-      </ScreenContent>
+      <JobsHeader />
+      {hasSavedJobs && <SearchField query={query} onChange={setQueryText} />}
+      <JobList
+        query={query}
+        items={matches}
+        header={notices}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshJobs}
+      >
+        {renderListEnd()}
+      </JobList>
       <UndoSnackbar />
-      <View style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 }}>
+      <Column
+        gap={8}
+        style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 }}
+      >
+        {(hasSavedJobs || isLoading) && query === '' && <ShortcutBar onSelect={startTakeoff} />}
         <Button
           variant="primary"
           icon={Plus}
           label={t('jobs.newJob')}
-          onPress={() => requestStart('jobEditor')}
+          onPress={() => startTakeoff('jobEditor')}
         />
-      </View>
-      {draftJob && pendingTarget && (
-        <ConfirmSheet
-          title={t('jobs.replaceTitle')}
-          message={t('jobs.replaceMessage', { name: draftJob.name })}
-          confirmLabel={t('jobs.replace')}
-          cancelLabel={t('jobs.keepDraft')}
-          onConfirm={() => startTakeoff(pendingTarget)}
-          onClose={() => setPendingTarget(null)}
-        />
-      )}
+      </Column>
+      {sheet}
     </Screen>
   );
 }

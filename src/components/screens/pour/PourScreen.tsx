@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { selectJob } from '../../../state/jobs/jobSelectors';
+import { selectIsJobEditable, selectJob } from '../../../state/jobs/jobSelectors';
 import { pourChanged } from '../../../state/jobs/jobsSlice';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import { zPourDetails } from '../../../utils/api/generated/zod.gen';
@@ -23,6 +23,7 @@ import { Text } from '../../ui/Text';
 import { PourContents } from './PourContents';
 import { PourDateField } from './PourDateField';
 import { PourTextField } from './PourTextField';
+import { ReadOnlyPour } from './ReadOnlyPour';
 
 interface PourFormProps {
   job: Job;
@@ -106,6 +107,8 @@ export function PourScreen({
   route: { params },
 }: RootScreenProps<'Pour'>): ReactElement | null {
   const job = useAppSelector((state) => selectJob(state, params.jobId));
+  const isEditable = useAppSelector((state) => selectIsJobEditable(state, params.jobId));
   if (!job) return null;
-  return <PourForm job={job} pourNumber={params.pourNumber} onClose={navigation.goBack} />;
+  const PourView = isEditable ? PourForm : ReadOnlyPour;
+  return <PourView job={job} pourNumber={params.pourNumber} onClose={navigation.goBack} />;
 }

@@ -7,6 +7,7 @@ import type { Job } from '../../../utils/api/generated/types.gen';
 import type { Takeoff } from '../../../utils/takeoff/takeoff';
 import type { RootNavigation } from '../../navigation/routes';
 import { useOpenElement } from '../../shared/useOpenElement';
+import { useRequireEditable } from '../../shared/useRequireEditable';
 import { Banner } from '../../ui/Banner';
 import { AdviceNotices } from './AdviceNotices';
 import { ElementQuantities } from './ElementQuantities';
@@ -20,6 +21,7 @@ export function QuantityCards({ job, takeoff }: { job: Job; takeoff: Takeoff }):
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const openElement = useOpenElement(job.id);
+  const requireEditable = useRequireEditable(job.id);
   const jobId = job.id;
 
   return (
@@ -33,7 +35,7 @@ export function QuantityCards({ job, takeoff }: { job: Job; takeoff: Takeoff }):
           elements={takeoff.elements}
           stickBasis={job.stickBasis}
           onStickBasisChange={(stickBasis) =>
-            dispatch(jobChanged({ jobId, changes: { stickBasis } }))
+            requireEditable(() => dispatch(jobChanged({ jobId, changes: { stickBasis } })))
           }
           onCutListPress={() => navigation.navigate('CutList', { jobId, barSize: rebar.barSize })}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../state/hooks';
 import { selectJob } from '../../../state/jobs/jobSelectors';
 import type { RootScreenProps } from '../../navigation/routes';
+import { ReadOnlyNotice } from '../../shared/ReadOnlyNotice';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenContent, ScreenFooter } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -30,6 +31,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
       {job && (
         <>
           <ScreenContent>
+            <ReadOnlyNotice jobId={jobId} />
             <UnfinishedNotices job={job} />
             {job.elements.length > 0 ? (
               <TakeoffCards job={job} />

@@ -8,6 +8,7 @@ import type { Job } from '../../../utils/api/generated/types.gen';
 import { getPourDetails, getPourName, hasPourControls } from '../../../utils/job/pours';
 import { calculateTakeoff } from '../../../utils/takeoff/calculateTakeoff';
 import type { RootNavigation } from '../../navigation/routes';
+import { useRequireEditable } from '../../shared/useRequireEditable';
 import { BagsCard } from './BagsCard';
 import { PourDetailsLink } from './PourDetailsLink';
 import { PourHero } from './PourHero';
@@ -20,6 +21,7 @@ export function TakeoffCards({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
+  const requireEditable = useRequireEditable(job.id);
   const shortLoadYd = useAppSelector(selectShortLoadYd);
   const takeoff = useMemo(() => calculateTakeoff(job), [job]);
   const [workingPourNumber, setWorkingPourNumber] = useState<number | null>(null);
@@ -38,7 +40,7 @@ export function TakeoffCards({ job }: { job: Job }): ReactElement {
   }
 
   function changeSplit(pourNumber: number, isSplitEvenly: boolean): void {
-    dispatch(pourChanged({ jobId, pourNumber, changes: { isSplitEvenly } }));
+    requireEditable(() => dispatch(pourChanged({ jobId, pourNumber, changes: { isSplitEvenly } })));
   }
 
   function getBagsTitle(pourNumber: number): string {

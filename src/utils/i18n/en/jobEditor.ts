@@ -33,6 +33,9 @@ export const jobEditor = {
   toOrder: 'To order · {{trucks}}',
   poursAndTrucks: '{{pourCount}} pours · {{trucks}}',
   results: 'Results',
+  saveJob: 'Save job',
+  saved: 'Saved',
+  readOnly: 'Your trial or subscription has ended. You can read this job, but not edit it.',
   limits: {
     tooManyElements: 'A job holds up to {{limit}} elements. Delete one to add another.',
     tooManyBars: 'A job holds up to {{limit}} bars, and this copy would go over.',

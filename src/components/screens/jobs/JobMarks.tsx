@@ -1,0 +1,51 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../state/hooks';
+import { selectHasWriteFailed } from '../../../state/persistence/persistenceSlice';
+import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import type { JobListItem } from './jobListItems';
+
+export function JobMarks({ item }: { item: JobListItem }): ReactElement {
+  const { t } = useTranslation();
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+
+  function renderSyncMark(): ReactElement | null {
+    switch (item.syncStatus) {
+      case 'synced':
+        return null;
+      case 'draft':
+      case 'pending':
+      case 'needsSubscription':
+        if (hasWriteFailed) return null;
+        return (
+          <Badge
+            icon={item.syncStatus === 'draft' ? Smartphone : CloudOff}
+            label={t('jobs.savedOnPhone')}
+          />
+        );
+      case 'failed':
+        return (
+          <>
+            <Badge tone="error" label={t('jobs.failed')} />
+            <Text variant="caption" color="riskHigh">
+              {t('jobs.failureReason', { reason: item.failureReason ?? '' })}
+            </Text>
+          </>
+        );
+      case 'needsUpdate':
+        return <Badge tone="warning" label={t('jobs.needsUpdate')} />;
+    }
+  }
+
+  return (
+    <Row isWrapping gap={4} style={{ marginTop: 3, maxWidth: '100%' }}>
+      <UnfinishedBadges jobId={item.job.id} />
+      {renderSyncMark()}
+    </Row>
+  );
+}
