@@ -6,6 +6,7 @@ import { ThemeProvider } from 'styled-components/native';
 import { createI18n } from '../utils/i18n/createI18n';
 import type { Services } from '../utils/platform/services';
 import { RootNavigator } from './navigation/RootNavigator';
+import { NavigatorErrorBoundary } from './screens/crash/NavigatorErrorBoundary';
 import { StoreGate } from './screens/startup/StoreGate';
 import { FormatterProvider } from './shared/FormatterProvider';
 import { ServicesContext } from './shared/ServicesContext';
@@ -33,7 +34,9 @@ export function App({ services }: { services: Services }): ReactElement {
             <StoreGate>
               <FormatterProvider>
                 <WriteFailureNotice>
-                  <RootNavigator />
+                  <NavigatorErrorBoundary>
+                    <RootNavigator />
+                  </NavigatorErrorBoundary>
                 </WriteFailureNotice>
               </FormatterProvider>
             </StoreGate>

@@ -23,12 +23,14 @@ function redactEvent(event: Event): void {
   event.breadcrumbs = [];
 }
 
-/** MainApplication.kt and AppDelegate.swift start the native client when `apiKey` is set. */
+/**
+ * MainApplication.kt and AppDelegate.swift start the native client when `apiKey` is set. They also
+ * disable breadcrumbs, because Bugsnag copies one to the native client before `onBreadcrumb` runs.
+ */
 export function createNativeCrashReporter(apiKey: string): CrashReporter {
   if (apiKey === '') return DISABLED_REPORTER;
   try {
-    // Console and network breadcrumbs hold logged values and URLs.
-    Bugsnag.start({ onError: redactEvent, onBreadcrumb: () => false });
+    Bugsnag.start({ onError: redactEvent });
   } catch (error) {
     console.warn('Crash reporting is disabled: the native Bugsnag client is not started.', error);
     return DISABLED_REPORTER;

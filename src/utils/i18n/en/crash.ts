@@ -1,1 +1,5 @@
-export const crash = {} as const;
+export const crash = {
+  title: 'That screen stopped working',
+  message: 'Nothing was erased. Go back to your jobs and carry on from there.',
+  backToJobs: 'Back to Jobs',
+} as const;
