@@ -13,18 +13,20 @@ interface ApiFailureFields {
   kind: ApiFailureKind;
   status?: number;
   code?: string;
+  /** The server's message. */
+  message?: string;
   details?: Record<string, unknown>;
 }
 
-/** A failed API call. It holds no request data, so it cannot leak a token or a job into a report. */
+/** A failed API call. Unlike an `AxiosError`, it holds neither the request nor its token. */
 export class ApiFailure extends Error {
   readonly kind: ApiFailureKind;
   readonly status: number | undefined;
   readonly code: string | undefined;
   readonly details: Record<string, unknown> | undefined;
 
-  constructor({ kind, status, code, details }: ApiFailureFields) {
-    super(`API call failed: kind=${kind}, status=${status ?? 'none'}, code=${code ?? 'none'}.`);
+  constructor({ kind, status, code, message, details }: ApiFailureFields) {
+    super(message ?? `API call failed: kind=${kind}, status=${status ?? 'none'}.`);
     this.name = 'ApiFailure';
     this.kind = kind;
     this.status = status;

@@ -20,7 +20,7 @@ function convertAxiosError({ response, code }: AxiosError): ApiFailure {
   // A 401 or 403 without the API's error body comes from a proxy and says nothing of the account.
   if (!body) return new ApiFailure({ kind: 'unavailable', status });
   const kind = FAILURE_KINDS_BY_STATUS[status] ?? (status >= 500 ? 'unavailable' : 'rejected');
-  return new ApiFailure({ kind, status, code: body.code, details: body.details });
+  return new ApiFailure({ kind, status, ...body });
 }
 
 /** Resolves to the status and body of a 2xx reply. Throws `ApiFailure` for any other outcome. */
