@@ -2,30 +2,52 @@ import { expect, it } from 'vitest';
 import { parseConfig } from '../src/config.js';
 
 const DATABASE_URL = 'postgres://user:secret@127.0.0.1/quarteryard';
+const REQUIRED_VARIABLES = {
+  DATABASE_URL,
+  SESSION_SECRET: 's'.repeat(32),
+  GOOGLE_ID_HMAC_SECRET: 'h'.repeat(32),
+  GOOGLE_CLIENT_IDS: 'web-client, second-client',
+};
 
-it('needs only DATABASE_URL', () => {
-  expect(parseConfig({ DATABASE_URL })).toEqual({
+it('has a default for each optional variable', () => {
+  expect(parseConfig(REQUIRED_VARIABLES)).toEqual({
     databaseUrl: DATABASE_URL,
     host: '0.0.0.0',
     port: 4000,
     logLevel: 'info',
+    sessionSecret: REQUIRED_VARIABLES.SESSION_SECRET,
+    googleIdHmacSecret: REQUIRED_VARIABLES.GOOGLE_ID_HMAC_SECRET,
+    googleClientIds: ['web-client', 'second-client'],
+    googleKeySetUrl: 'https://www.googleapis.com/oauth2/v3/certs',
+    trustedProxyCount: 0,
+    signInLimitPerMinute: 30,
+    purchaseLimitPerMinute: 10,
   });
 });
 
 it('reads PORT as a number', () => {
-  expect(parseConfig({ DATABASE_URL, PORT: '8080' }).port).toBe(8080);
+  expect(parseConfig({ ...REQUIRED_VARIABLES, PORT: '8080' }).port).toBe(8080);
 });
 
 it.each(['', 'http', '-1', '80.5', '65536'])('rejects PORT "%s"', (PORT) => {
-  expect(() => parseConfig({ DATABASE_URL, PORT })).toThrow('PORT');
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, PORT })).toThrow('PORT');
 });
 
-it('rejects a missing DATABASE_URL', () => {
-  expect(() => parseConfig({})).toThrow('DATABASE_URL');
+it.each(Object.keys(REQUIRED_VARIABLES))('rejects a missing %s', (name) => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: undefined })).toThrow(name);
+});
+
+it('rejects a secret under 32 characters', () => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, SESSION_SECRET: 's'.repeat(31) })).toThrow(
+    'SESSION_SECRET',
+  );
 });
 
 it('rejects another protocol without repeating the URL', () => {
-  expect(() => parseConfig({ DATABASE_URL: 'mysql://user:secret@127.0.0.1/quarteryard' })).toThrow(
-    new Error('Invalid configuration. DATABASE_URL: expected a postgres:// URL'),
-  );
+  expect(() =>
+    parseConfig({
+      ...REQUIRED_VARIABLES,
+      DATABASE_URL: 'mysql://user:secret@127.0.0.1/quarteryard',
+    }),
+  ).toThrow(new Error('Invalid configuration. DATABASE_URL: expected a postgres:// URL'));
 });

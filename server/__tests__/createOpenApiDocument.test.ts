@@ -25,6 +25,15 @@ it('describes a declared error with the ApiError component', () => {
   });
 });
 
+it('describes the token and the errors of a paid route', () => {
+  const { paths } = createOpenApiDocument([{ ...renameItemRoute, access: 'paid' }]);
+
+  expect(paths?.['/items/{id}']?.put).toMatchObject({
+    security: [{ sessionToken: [] }],
+    responses: { 401: {}, 403: {} },
+  });
+});
+
 it('keeps null out of a component that only some fields make nullable', () => {
   expect(document.components?.schemas?.BarSize).toEqual({
     type: 'string',
