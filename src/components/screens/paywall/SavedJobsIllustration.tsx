@@ -5,11 +5,14 @@ import { styled } from 'styled-components/native';
 import type { Drawing, DrawingContext } from '../../../utils/drawing/drawing';
 import { drawFoundationPlan } from '../../../utils/drawing/foundation/drawFoundationPlan';
 import { SAMPLE_ELEMENTS } from '../../../utils/drawing/sampleElements';
+import { getEdgeTargetId } from '../../../utils/drawing/targetIds';
 import { DrawingCanvas } from '../../drawing/DrawingCanvas';
 import { ElementThumbnail } from '../../drawing/ElementThumbnail';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+
+const HIGHLIGHTED_TARGET_IDS = [getEdgeTargetId(0)];
 
 const PlanSheet = styled.View`
   overflow: hidden;
@@ -32,7 +35,7 @@ function drawSamplePlan(context: DrawingContext): Drawing {
 
 function BackSheet({ type, side }: { type: 'slab' | 'steps'; side: -1 | 1 }): ReactElement {
   const { t } = useTranslation();
-  const transform = [{ translateX: side * 132 }, { rotate: `${side * 9}deg` }];
+  const transform = [{ translateX: side * 122 }, { rotate: `${side * 9}deg` }];
   return (
     <PlanSheet style={{ position: 'absolute', opacity: 0.7, transform }}>
       <ElementThumbnail element={SAMPLE_ELEMENTS[type]} size={104} />
@@ -54,7 +57,12 @@ export function SavedJobsIllustration(): ReactElement {
       <BackSheet type="slab" side={-1} />
       <BackSheet type="steps" side={1} />
       <PlanSheet style={{ width: 204 }}>
-        <DrawingCanvas height={152} accessibilityLabel={jobName} createDrawing={drawSamplePlan} />
+        <DrawingCanvas
+          height={152}
+          accessibilityLabel={jobName}
+          createDrawing={drawSamplePlan}
+          highlightedTargetIds={HIGHLIGHTED_TARGET_IDS}
+        />
         <TitleStrip>
           <Text variant="captionStrong" color="canvasLine" allowFontScaling={false}>
             {jobName}

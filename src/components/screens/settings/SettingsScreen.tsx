@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import {
   selectShortLoadYd,
@@ -36,6 +37,10 @@ export function SettingsScreen(): ReactElement {
     onChange: ({ value }) => dispatch(shortLoadChanged(value ?? shortLoadYd)),
   });
 
+  // The tab bar occupies the bottom inset, which the keypad would add again. Sheets cover the bar.
+  const windowInsets = useSafeAreaInsets();
+  const keypadInsets = useMemo(() => ({ ...windowInsets, bottom: 0 }), [windowInsets]);
+
   const { blurField } = numberForm;
 
   // A tab stays mounted, and an open keypad would take Android's back button from the other tabs.
@@ -49,27 +54,31 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
-      <KeypadFormLayout keypadForm={numberForm}>
-        <PlanCard />
-        <AccountSection />
-        <SectionTitle>{t('settings.units')}</SectionTitle>
-        <SegmentedControl
-          label={t('settings.units')}
-          options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.${value}.name`) }))}
-          value={unitSystem}
-          onChange={changeUnitSystem}
-        />
-        <Text variant="caption" color="textMuted">
-          {t(`settings.${unitSystem}.hint`)}
-        </Text>
-        <SectionTitle>{t('settings.trucks')}</SectionTitle>
-        <NumberFieldRow fields={[{ path: 'shortLoad', label: t('settings.shortLoad') }]} />
-        <Text variant="caption" color="textMuted">
-          {t('settings.shortLoadHint')}
-        </Text>
-        <SectionTitle>{t('settings.about')}</SectionTitle>
-        <Banner message={t('settings.disclaimer')} />
-      </KeypadFormLayout>
+      <SafeAreaInsetsContext value={keypadInsets}>
+        <KeypadFormLayout keypadForm={numberForm}>
+          <PlanCard />
+          <SafeAreaInsetsContext value={windowInsets}>
+            <AccountSection />
+          </SafeAreaInsetsContext>
+          <SectionTitle>{t('settings.units')}</SectionTitle>
+          <SegmentedControl
+            label={t('settings.units')}
+            options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.${value}.name`) }))}
+            value={unitSystem}
+            onChange={changeUnitSystem}
+          />
+          <Text variant="caption" color="textMuted">
+            {t(`settings.${unitSystem}.hint`)}
+          </Text>
+          <SectionTitle>{t('settings.trucks')}</SectionTitle>
+          <NumberFieldRow fields={[{ path: 'shortLoad', label: t('settings.shortLoad') }]} />
+          <Text variant="caption" color="textMuted">
+            {t('settings.shortLoadHint')}
+          </Text>
+          <SectionTitle>{t('settings.about')}</SectionTitle>
+          <Banner message={t('settings.disclaimer')} />
+        </KeypadFormLayout>
+      </SafeAreaInsetsContext>
     </Screen>
   );
 }

@@ -8,11 +8,11 @@ export const paywall = {
       description: 'Save as many as you bid, even with no signal. They back up when it returns.',
     },
   },
-  sampleJobs: { foundation: 'Alder St. ranch', slab: 'Driveway', steps: 'Front steps' },
+  sampleJobs: { foundation: 'Alder St. ranch', slab: 'Patio', steps: 'Stoop' },
   timeline: {
     start: { title: 'Today', description: 'All of Pro, free. No card needed.' },
     reminder: { title: 'Day 11', description: 'The app tells you 3 days are left.' },
-    end: { title: 'Day 14', description: 'The trial just ends. You can still open your jobs.' },
+    end: { title: 'Day 14', description: 'It ends. Your jobs stay readable.' },
   },
   status: {
     trial: {

@@ -1,7 +1,7 @@
 export const signIn = {
   brand: 'Quarteryard',
   title: 'Your jobs, on any phone',
-  message: 'Sign in to get your saved jobs, or to start the free trial of Pro.',
+  message: 'Sign in to get your saved jobs or try Pro.',
   optional: {
     title: 'Takeoffs need no account',
     description: 'Yards, trucks, rebar and forms are free either way.',
