@@ -1,5 +1,5 @@
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
-import { jobSchema } from './features/jobs/schemas/job.js';
+import { jobConflictSchema } from './features/jobs/schemas/sync.js';
 import type { Route } from './http/defineRoute.js';
 import { describeRoute, SECURITY_SCHEME_NAME } from './http/describeRoute.js';
 
@@ -13,8 +13,8 @@ export function createOpenApiDocument(routes: readonly Route[]): OpenApiDocument
       name: SECURITY_SCHEME_NAME,
       component: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
     },
-    // The app validates its stored jobs with this schema, whether or not a route refers to it.
-    { type: 'schema', schema: jobSchema },
+    // Error details are untyped in ApiError, so no route refers to this schema.
+    { type: 'schema', schema: jobConflictSchema },
     ...routes.map((route) => ({ type: 'route' as const, route: describeRoute(route) })),
   ]);
   return generator.generateDocument({

@@ -57,3 +57,6 @@ export const jobSchema = z
     elements: z.array(elementSchema).max(MAX_ELEMENT_COUNT),
   })
   .meta({ id: 'Job', description: 'The stored, synced and exported form of a job.' });
+
+export type Job = z.infer<typeof jobSchema>;
+export type JobElement = z.infer<typeof elementSchema>;
