@@ -4,13 +4,14 @@ import {
   type Middleware,
   type Reducer,
   type Store,
-  type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
-import type { KeyValueStorage } from '../utils/platform/services';
+import { createApiClient } from '../utils/api/createApiClient';
+import type { Services } from '../utils/platform/services';
 import { editorSlice } from './editor/editorSlice';
 import { jobsSlice } from './jobs/jobsSlice';
+import { saveEditsMiddleware } from './jobs/saveEditsMiddleware';
 import { navigationSlice } from './navigation/navigationSlice';
 import {
   persistenceSlice,
@@ -20,30 +21,41 @@ import {
 } from './persistence/persistenceSlice';
 import {
   FORMAT_VERSION,
-  getStorageKey,
-  PERSISTED_SLICE_NAMES,
   type PersistedSliceName,
   STORAGE_KEY_PREFIX,
 } from './persistence/storageFormat';
+import { wipeMiddleware } from './persistence/wipeMiddleware';
+import { listJobWrites } from './persistence/listJobWrites';
 import { createWriteQueue } from './persistence/writeQueue';
-import type { PersistedSlices, RootState } from './rootState';
+import type { AppDispatch, RootState, StoredSlices, ThunkExtra } from './rootState';
+import { savedJobsSlice } from './savedJobs/savedJobsSlice';
+import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './settings/settingsSlice';
+import { createSerialRunner } from './sync/createSerialRunner';
+import { syncSlice } from './sync/syncSlice';
+import { syncStatusSlice } from './sync/syncStatusSlice';
+import { runSyncCycle } from './sync/syncThunks';
 import { undoSlice } from './undo/undoSlice';
 
-export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-/** Creates a store that writes to `storage`. `storedSlices` comes from `loadStoredSlices`. */
-export function createStore(
-  storage: KeyValueStorage,
-  storedSlices: Partial<PersistedSlices>,
-): AppStore {
+/** Creates a store that writes to `services.storage`. `storedSlices` comes from `loadStoredSlices`. */
+export function createStore(services: Services, storedSlices: StoredSlices): AppStore {
+  const { storage } = services;
   const writeQueue = createWriteQueue({
     storage,
-    orderedKeys: PERSISTED_SLICE_NAMES.map(getStorageKey),
     onFailure: () => store.dispatch(writeFailed()),
     onEmpty: () => store.dispatch(writesCompleted()),
   });
+
+  const api = createApiClient(services.http, () => services.tokenStore.getToken());
+  const extra: ThunkExtra = {
+    services,
+    api,
+    billing: services.createBilling(api),
+    flushWrites: writeQueue.flush,
+    requestSyncCycle: createSerialRunner(() => store.dispatch(runSyncCycle())),
+  };
 
   function persistSlice<State>(key: PersistedSliceName, reducer: Reducer<State>): Reducer<State> {
     const persistedReducer = persistReducer<State>(
@@ -69,30 +81,42 @@ export function createStore(
 
   // redux-persist serializes each slice on its own timer. Flushing after an action hands all of
   // its changes to the queue together, which is what makes the write order hold.
-  const writeMiddleware: Middleware = () => (next) => (action) => {
-    const result = next(action);
-    const { type } = action as UnknownAction;
-    if (type === writeRetryRequested.type) writeQueue.resume();
-    else if (type !== FLUSH && type !== PERSIST) void persistor.flush();
-    return result;
-  };
+  const writeMiddleware: Middleware<object, RootState> =
+    ({ getState }) =>
+    (next) =>
+    (action) => {
+      const previousSavedJobs = getState().savedJobs;
+      const result = next(action);
+      for (const { key, value } of listJobWrites(previousSavedJobs, getState().savedJobs)) {
+        writeQueue.enqueue(key, value);
+      }
+      const { type } = action as UnknownAction;
+      if (type === writeRetryRequested.type) void writeQueue.flush();
+      else if (type !== FLUSH && type !== PERSIST) void persistor.flush();
+      return result;
+    };
 
   const store: AppStore = configureStore({
     reducer: combineReducers({
       jobs: persistSlice('jobs', jobsSlice.reducer),
       editor: persistSlice('editor', editorSlice.reducer),
       settings: persistSlice('settings', settingsSlice.reducer),
+      sync: persistSlice('sync', syncSlice.reducer),
+      session: persistSlice('session', sessionSlice.reducer),
       navigation: persistSlice('navigation', navigationSlice.reducer),
+      savedJobs: savedJobsSlice.reducer,
+      syncStatus: syncStatusSlice.reducer,
       undo: undoSlice.reducer,
       persistence: persistenceSlice.reducer,
     }),
     preloadedState: storedSlices,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
+        thunk: { extraArgument: extra },
         // Both checks walk the whole state on every key in a debug build. Immer freezes the state.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(writeMiddleware),
+      }).concat(saveEditsMiddleware, wipeMiddleware, writeMiddleware),
   });
   const persistor = persistStore(store);
   return store;

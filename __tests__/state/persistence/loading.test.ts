@@ -3,7 +3,7 @@ import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage';
 import { selectUnfinishedDrafts } from '../../../src/state/editor/editorSelectors';
 import { selectRestorableRoutes } from '../../../src/state/navigation/navigationSlice';
 import { LOAD_TIMEOUT_MS, loadStoredSlices } from '../../../src/state/persistence/loadStoredSlices';
-import { quarantineSlices } from '../../../src/state/persistence/quarantineSlices';
+import { quarantineRecords } from '../../../src/state/persistence/quarantineRecords';
 import { calculateOrder } from '../../../src/utils/takeoff/calculateOrder';
 import storedStateV1 from '../../fixtures/storedStateV1.json';
 import { openStore } from '../support/stateFixtures';
@@ -51,7 +51,10 @@ describe('loadStoredSlices', () => {
   afterEach(() => jest.useRealTimers());
 
   it('loads no slices at first launch', async () => {
-    expect(await loadStoredSlices(createMemoryStorage())).toEqual({ status: 'loaded', slices: {} });
+    expect(await loadStoredSlices(createMemoryStorage())).toEqual({
+      status: 'loaded',
+      slices: { savedJobs: {} },
+    });
   });
 
   it('reports a rejected read', async () => {
@@ -74,7 +77,7 @@ describe('loadStoredSlices', () => {
     ['a job with 99% waste', changeStoredJob({ wastePct: 99 })],
   ])('reports %s as corrupt', async (_title, text) => {
     const storage = createMemoryStorage(createRecords({ 'persist:jobs': text }));
-    expect(await loadStoredSlices(storage)).toEqual({ status: 'corrupt', sliceNames: ['jobs'] });
+    expect(await loadStoredSlices(storage)).toEqual({ status: 'corrupt', keys: ['persist:jobs'] });
   });
 
   it.each([
@@ -86,16 +89,16 @@ describe('loadStoredSlices', () => {
   });
 });
 
-describe('quarantineSlices', () => {
+describe('quarantineRecords', () => {
   it('keeps a copy of the corrupt record', async () => {
     const records = createRecords({ 'persist:editor': '{"formatVer' });
-    await quarantineSlices(createMemoryStorage(records), ['editor'], 'backup-1');
-    expect(records.get('quarantine:editor:backup-1')).toBe('{"formatVer');
+    await quarantineRecords(createMemoryStorage(records), ['persist:editor'], 'backup-1');
+    expect(records.get('quarantine:persist:editor:backup-1')).toBe('{"formatVer');
   });
 
   it('lets the intact slices load', async () => {
     const storage = createMemoryStorage(createRecords({ 'persist:editor': '{"formatVer' }));
-    await quarantineSlices(storage, ['editor'], 'backup-1');
+    await quarantineRecords(storage, ['persist:editor'], 'backup-1');
     expect((await openStore(storage)).getState().jobs.draft?.name).toBe('Alder St. ranch');
   });
 });

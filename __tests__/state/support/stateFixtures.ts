@@ -8,6 +8,7 @@ import type { JobElement } from '../../../src/utils/api/generated/types.gen';
 import { DEFAULT_SLAB_PARAMS } from '../../../src/utils/job/defaults';
 import { createEmptyDraft } from '../../../src/utils/job/forms/elementDraft';
 import type { KeyValueStorage } from '../../../src/utils/platform/services';
+import { createFakeServices } from '../../support/createFakeServices';
 
 export const JOB_ID = '00000000-0000-4000-8000-0000000000a1';
 export const NEXT_JOB_ID = '00000000-0000-4000-8000-0000000000a2';
@@ -39,7 +40,7 @@ export function createDraft(id: string, name: string) {
 
 /** Returns a real store whose draft job has the id JOB_ID and holds `elements`. */
 export function createJobStore(elements: JobElement[] = [], storage = createMemoryStorage()) {
-  const store = createStore(storage, {});
+  const store = createStore(createFakeServices({ storage }), {});
   store.dispatch(startJob(JOB_ID, 'Driveway'));
   elements.forEach((element) => store.dispatch(elementCommitted({ jobId: JOB_ID, element })));
   return store;
@@ -58,5 +59,5 @@ export function waitForWrites() {
 export async function openStore(storage: KeyValueStorage) {
   const result = await loadStoredSlices(storage);
   if (result.status !== 'loaded') throw new Error(`Expected a load, got "${result.status}".`);
-  return createStore(storage, result.slices);
+  return createStore(createFakeServices({ storage }), result.slices);
 }

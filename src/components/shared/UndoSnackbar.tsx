@@ -14,6 +14,8 @@ function describeEntry(entry: UndoEntry, t: TFunction): string {
   switch (entry.type) {
     case 'jobReplaced':
       return t('jobs.replaced', { name: entry.snapshot.job.name });
+    case 'jobDeleted':
+      return t('jobEditor.deleted', { name: entry.snapshot.job.name });
     case 'elementDeleted':
       return t('jobEditor.deleted', { name: entry.deleted.element.name });
     case 'draftDiscarded':

@@ -10,6 +10,9 @@ import {
   elementRestored,
 } from '../jobs/jobsSlice';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
+import { phoneWiped } from '../persistence/wipeActions';
+import { jobDeleted, jobRestored } from '../savedJobs/savedJobsSlice';
+import type { JobSnapshot } from '../undo/undoEntry';
 import type { EditorState } from './editorState';
 
 const initialState: EditorState = {
@@ -27,6 +30,20 @@ function upsertDraft(state: EditorState, draft: ElementDraft): void {
 function removeDraft(state: EditorState, elementId: string): void {
   const index = state.elementDrafts.findIndex(({ id }) => id === elementId);
   if (index !== -1) state.elementDrafts.splice(index, 1);
+}
+
+function removeJobInputs(state: EditorState, shouldRemove: (jobId: string) => boolean): void {
+  state.elementDrafts = state.elementDrafts.filter(({ jobId }) => !shouldRemove(jobId));
+  for (const jobId of Object.keys(state.invalidInputsByJobId).filter(shouldRemove)) {
+    delete state.invalidInputsByJobId[jobId];
+  }
+}
+
+function restoreJobInputs(state: EditorState, snapshot: JobSnapshot): void {
+  snapshot.elementDrafts.forEach((draft) => upsertDraft(state, draft));
+  if (Object.keys(snapshot.invalidInputs).length > 0) {
+    state.invalidInputsByJobId[snapshot.job.id] = snapshot.invalidInputs;
+  }
 }
 
 export const editorSlice = createSlice({
@@ -50,15 +67,25 @@ export const editorSlice = createSlice({
       };
     },
     jobInputAccepted(state, { payload }: PayloadAction<{ jobId: string; fieldName: string }>) {
-      delete state.invalidInputsByJobId[payload.jobId]?.[payload.fieldName];
+      const inputs = state.invalidInputsByJobId[payload.jobId];
+      if (!inputs) return;
+      delete inputs[payload.fieldName];
+      if (Object.keys(inputs).length === 0) delete state.invalidInputsByJobId[payload.jobId];
     },
   },
   extraReducers: (builder) => {
     builder
-      .addCase(draftJobReplaced, (state, { payload: { next } }) => {
-        state.elementDrafts = next.elementDrafts;
-        state.invalidInputsByJobId = { [next.job.id]: next.invalidInputs };
+      .addCase(draftJobReplaced, (state, { payload }) => {
+        removeJobInputs(state, (jobId) => jobId === payload.previousJobId);
+        restoreJobInputs(state, payload.next);
       })
+      .addCase(jobDeleted, (state, { payload }) =>
+        removeJobInputs(state, (jobId) => jobId === payload.snapshot.job.id),
+      )
+      .addCase(jobRestored, (state, { payload }) => restoreJobInputs(state, payload.snapshot))
+      .addCase(phoneWiped, (state, { payload }) =>
+        removeJobInputs(state, (jobId) => !payload.keptJobIds.includes(jobId)),
+      )
       .addCase(elementCommitted, (state, { payload }) => removeDraft(state, payload.element.id))
       .addCase(elementDeleted, (state, { payload }) => removeDraft(state, payload.element.id))
       .addCase(elementRestored, (state, { payload }) => {

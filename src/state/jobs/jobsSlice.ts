@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Job, JobElement } from '../../utils/api/generated/types.gen';
 import { moveElementToPour } from '../../utils/job/pours';
 import { type PourChanges, updatePourDetails } from '../../utils/job/updatePourDetails';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
+import { phoneWiped } from '../persistence/wipeActions';
 import type { DeletedElement, JobSnapshot } from '../undo/undoEntry';
 import type { JobsState } from './jobsState';
 
@@ -28,14 +29,22 @@ export const jobsSlice = createSlice({
   name: 'jobs',
   initialState,
   reducers: {
-    /** `previous` is the draft that `next` replaces, or null when it had no content. */
+    /** `previous` is the draft `previousJobId` that `next` replaces, or null when it had no content. */
     draftJobReplaced(
       state,
-      { payload }: PayloadAction<{ next: JobSnapshot; previous: JobSnapshot | null }>,
+      {
+        payload,
+      }: PayloadAction<{
+        next: JobSnapshot;
+        previous: JobSnapshot | null;
+        previousJobId: string | null;
+      }>,
     ) {
       state.draft = payload.next.job;
       state.isDraftEdited = payload.next.isEdited;
     },
+    /** The draft has become a saved job with the same ID. */
+    draftJobSaved: () => initialState,
     jobChanged(state, { payload }: JobAction<{ changes: Partial<Job> }>) {
       editJob(state, payload.jobId, (job) => Object.assign(job, payload.changes));
     },
@@ -90,10 +99,16 @@ export const jobsSlice = createSlice({
       });
     },
   },
+  extraReducers: (builder) => {
+    builder.addCase(phoneWiped, (state, { payload }) =>
+      state.draft && payload.keptJobIds.includes(state.draft.id) ? state : initialState,
+    );
+  },
 });
 
 export const {
   draftJobReplaced,
+  draftJobSaved,
   jobChanged,
   pourChanged,
   elementCommitted,
@@ -104,3 +119,20 @@ export const {
   elementDeleted,
   elementRestored,
 } = jobsSlice.actions;
+
+export const isJobEdit = isAnyOf(
+  jobChanged,
+  pourChanged,
+  elementCommitted,
+  elementRenamed,
+  elementDuplicated,
+  elementMoved,
+  elementPourChanged,
+  elementDeleted,
+  elementRestored,
+);
+
+/** Returns `job` after `edit`. Saved jobs and the draft share the reducers above. */
+export function applyJobEdit(job: Job, edit: UnknownAction): Job {
+  return jobsSlice.reducer({ ...initialState, draft: job }, edit).draft ?? job;
+}

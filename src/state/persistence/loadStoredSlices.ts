@@ -3,8 +3,12 @@ import type { KeyValueStorage } from '../../utils/platform/services';
 import { editorStateSchema } from '../editor/editorState';
 import { jobsStateSchema } from '../jobs/jobsState';
 import { navigationStateSchema } from '../navigation/navigationState';
-import type { PersistedSlices } from '../rootState';
+import type { StoredSlices } from '../rootState';
+import { sessionStateSchema } from '../session/sessionState';
 import { settingsStateSchema } from '../settings/settingsState';
+import { syncStateSchema } from '../sync/syncState';
+import { isJobKey } from './jobKeys';
+import { parseSavedJobs } from './parseSavedJobs';
 import {
   FORMAT_VERSION,
   getStorageKey,
@@ -15,17 +19,17 @@ import {
 export const LOAD_TIMEOUT_MS = 10_000;
 
 export type LoadFailure =
-  | { status: 'readFailed' }
-  | { status: 'newerVersion' }
-  | { status: 'corrupt'; sliceNames: PersistedSliceName[] };
+  { status: 'readFailed' } | { status: 'newerVersion' } | { status: 'corrupt'; keys: string[] };
 
-export type LoadResult = { status: 'loaded'; slices: Partial<PersistedSlices> } | LoadFailure;
+export type LoadResult = { status: 'loaded'; slices: StoredSlices } | LoadFailure;
 
 const storedSlicesSchema = z
   .object({
     jobs: jobsStateSchema,
     editor: editorStateSchema,
     settings: settingsStateSchema,
+    sync: syncStateSchema,
+    session: sessionStateSchema,
     navigation: navigationStateSchema,
   })
   .partial();
@@ -54,17 +58,28 @@ async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
     }),
   );
 
-  if (Object.values(rawSlices).some((slice) => newerSliceSchema.safeParse(slice).success)) {
+  const jobKeys = (await storage.getAllKeys()).filter(isJobKey);
+  const { savedJobs, corruptKeys, hasNewerEntry } = parseSavedJobs(await storage.getMany(jobKeys));
+
+  if (
+    hasNewerEntry ||
+    Object.values(rawSlices).some((slice) => newerSliceSchema.safeParse(slice).success)
+  ) {
     return { status: 'newerVersion' };
   }
   const { data, error } = storedSlicesSchema.safeParse(rawSlices);
-  if (error) {
+  if (error || corruptKeys.length > 0) {
     const sliceNames = PERSISTED_SLICE_NAMES.filter((sliceName) =>
-      error.issues.some((issue) => issue.path[0] === sliceName),
+      error?.issues.some((issue) => issue.path[0] === sliceName),
     );
-    return { status: 'corrupt', sliceNames };
+    return { status: 'corrupt', keys: [...sliceNames.map(getStorageKey), ...corruptKeys] };
   }
-  return { status: 'loaded', slices: data };
+
+  // A crash while the draft was being saved leaves the job in both places. The queue is newer.
+  const draftId = data.jobs?.draft?.id;
+  if (draftId && Object.values(savedJobs).some(({ entries }) => draftId in entries))
+    delete data.jobs;
+  return { status: 'loaded', slices: { ...data, savedJobs } };
 }
 
 /**

@@ -5,7 +5,14 @@ export const FORMAT_VERSION = 1;
  * Persisted slices in write order. A slice that receives data precedes the slice that gives it up,
  * so a crash between two writes leaves an element in both `jobs` and `editor`, never in neither.
  */
-export const PERSISTED_SLICE_NAMES = ['jobs', 'editor', 'settings', 'navigation'] as const;
+export const PERSISTED_SLICE_NAMES = [
+  'jobs',
+  'editor',
+  'settings',
+  'sync',
+  'session',
+  'navigation',
+] as const;
 
 export type PersistedSliceName = (typeof PERSISTED_SLICE_NAMES)[number];
 

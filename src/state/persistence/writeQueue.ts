@@ -1,63 +1,88 @@
 import type { KeyValueStorage } from '../../utils/platform/services';
+import { isJobKey, parseJobKey } from './jobKeys';
+import { getStorageKey, PERSISTED_SLICE_NAMES } from './storageFormat';
 
 interface WriteQueueOptions {
   storage: KeyValueStorage;
-  /** Every key that can be enqueued, in write order. */
-  orderedKeys: readonly string[];
   onFailure(): void;
   onEmpty(): void;
 }
 
 export interface WriteQueue {
-  /** Replaces the pending value of `key` and starts writing. */
-  enqueue(key: string, value: string): void;
-  /** Starts writing the values that a failure left pending. */
-  resume(): void;
+  /** Replaces the pending value of `key` and starts writing. A null `value` removes the key. */
+  enqueue(key: string, value: string | null): void;
+  /** Writes all pending values. Resolves to false after a failed write. */
+  flush(): Promise<boolean>;
+}
+
+interface Write {
+  key: string;
+  value: string | null;
+  stage: string;
 }
 
 /**
- * Writes one value at a time, always the first pending key of `orderedKeys`. A failed value stays
- * pending and holds back the keys after it.
+ * A record that receives data precedes the record that gives it up: a confirmed job or a conflict
+ * copy precedes the removal of its queue entry, and all jobs precede the draft and the cursor.
  */
-export function createWriteQueue(options: WriteQueueOptions): WriteQueue {
-  const { storage, orderedKeys, onFailure, onEmpty } = options;
-  const pendingValues = new Map<string, string>();
-  let isWriting = false;
+const STAGES = [
+  'set job',
+  'set queue',
+  'remove job',
+  'remove queue',
+  ...PERSISTED_SLICE_NAMES.map(getStorageKey),
+];
 
-  function findNextWrite(): { key: string; value: string } | undefined {
-    for (const key of orderedKeys) {
-      const value = pendingValues.get(key);
-      if (value !== undefined) return { key, value };
+function getStage(key: string, value: string | null): string {
+  return isJobKey(key) ? `${value === null ? 'remove' : 'set'} ${parseJobKey(key).kind}` : key;
+}
+
+/**
+ * Writes one value at a time, always of the first stage that has one pending. A failed value stays
+ * pending and holds back the values after it.
+ */
+export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOptions): WriteQueue {
+  const pendingWrites = new Map<string, Write>();
+  let activeFlush: Promise<boolean> | null = null;
+
+  function findNextWrite(): Write | undefined {
+    for (const stage of STAGES) {
+      for (const write of pendingWrites.values()) {
+        if (write.stage === stage) return write;
+      }
     }
     return undefined;
   }
 
-  async function writePendingValues(): Promise<void> {
-    if (isWriting) return;
-    isWriting = true;
-    // Yields once, so that all slices changed by the current action are pending before the first write.
+  async function writePendingValues(): Promise<boolean> {
+    // Yields once, so that all values changed by the current action are pending before the first write.
     await Promise.resolve();
     try {
       for (let write = findNextWrite(); write; write = findNextWrite()) {
-        await storage.setItem(write.key, write.value);
-        if (pendingValues.get(write.key) === write.value) pendingValues.delete(write.key);
+        if (write.value === null) await storage.removeItem(write.key);
+        else await storage.setItem(write.key, write.value);
+        if (pendingWrites.get(write.key) === write) pendingWrites.delete(write.key);
       }
     } catch {
-      isWriting = false;
+      activeFlush = null;
       onFailure();
-      return;
+      return false;
     }
-    isWriting = false;
+    activeFlush = null;
     onEmpty();
+    return true;
+  }
+
+  function flush(): Promise<boolean> {
+    activeFlush ??= writePendingValues();
+    return activeFlush;
   }
 
   return {
     enqueue(key, value) {
-      pendingValues.set(key, value);
-      void writePendingValues();
+      pendingWrites.set(key, { key, value, stage: getStage(key, value) });
+      void flush();
     },
-    resume() {
-      void writePendingValues();
-    },
+    flush,
   };
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { UnitSystem } from '../../utils/units/unitSystem';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
+import { phoneWiped } from '../persistence/wipeActions';
 import type { SettingsState } from './settingsState';
 
 const initialState: SettingsState = {
@@ -19,6 +20,9 @@ export const settingsSlice = createSlice({
     shortLoadChanged(state, { payload: volumeYd }: PayloadAction<number>) {
       state.shortLoadYd = volumeYd;
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(phoneWiped, () => initialState);
   },
   selectors: {
     selectUnitSystem: (state) => state.unitSystem,

@@ -19,6 +19,7 @@ export interface DeletedElement {
 
 export type UndoEntry =
   | { type: 'jobReplaced'; snapshot: JobSnapshot }
+  | { type: 'jobDeleted'; snapshot: JobSnapshot }
   | { type: 'elementDeleted'; deleted: DeletedElement }
   | { type: 'draftDiscarded'; draft: ElementDraft };
 

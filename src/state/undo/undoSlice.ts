@@ -6,6 +6,9 @@ import {
   elementDeleted,
   elementDuplicated,
 } from '../jobs/jobsSlice';
+import { phoneWiped } from '../persistence/wipeActions';
+import { jobDeleted } from '../savedJobs/savedJobsSlice';
+import { sessionExpired, signedOut } from '../session/sessionSlice';
 import type { UndoEntry, UndoState } from './undoEntry';
 
 const initialState: UndoState = { entry: null };
@@ -30,6 +33,10 @@ export const undoSlice = createSlice({
       .addCase(elementDeleted, (state, { payload }) => {
         state.entry = { type: 'elementDeleted', deleted: payload };
       })
+      .addCase(jobDeleted, (state, { payload: { snapshot } }) => {
+        state.entry = { type: 'jobDeleted', snapshot };
+      })
+      .addMatcher(isAnyOf(signedOut, sessionExpired, phoneWiped), () => initialState)
       // After these actions, restoring an element could exceed a job limit or overwrite newer text.
       .addMatcher(isAnyOf(elementCommitted, elementDuplicated, elementDraftChanged), (state) => {
         if (state.entry?.type !== 'jobReplaced') state.entry = null;

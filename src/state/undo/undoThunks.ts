@@ -1,7 +1,7 @@
 import { selectElementDraft } from '../editor/editorSelectors';
 import { elementDraftChanged, elementDraftDiscarded } from '../editor/editorSlice';
 import { elementRestored } from '../jobs/jobsSlice';
-import { replaceDraftJob } from '../jobs/jobThunks';
+import { replaceDraftJob, restoreJob } from '../jobs/jobThunks';
 import type { AppThunk } from '../rootState';
 import { selectUndoEntry, undoDismissed, undoOffered } from './undoSlice';
 
@@ -23,6 +23,9 @@ export function undoLastRemoval(): AppThunk {
       case 'jobReplaced':
         // This is itself a replacement, so content in the newer job gets its own undo entry.
         dispatch(replaceDraftJob(entry.snapshot));
+        break;
+      case 'jobDeleted':
+        dispatch(restoreJob(entry.snapshot));
         break;
       case 'elementDeleted':
         dispatch(elementRestored(entry.deleted));

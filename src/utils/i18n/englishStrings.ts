@@ -18,6 +18,7 @@ import { signIn } from './en/signIn';
 import { slabEditor } from './en/slabEditor';
 import { startup } from './en/startup';
 import { stepsEditor } from './en/stepsEditor';
+import { sync } from './en/sync';
 import { units } from './en/units';
 import { working } from './en/working';
 
@@ -42,6 +43,7 @@ export const englishStrings = {
   slabEditor,
   startup,
   stepsEditor,
+  sync,
   units,
   working,
 } as const;

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { type AppStore, createStore } from '../../../state/createStore';
 import { type LoadFailure, loadStoredSlices } from '../../../state/persistence/loadStoredSlices';
-import { quarantineSlices } from '../../../state/persistence/quarantineSlices';
+import { quarantineRecords } from '../../../state/persistence/quarantineRecords';
 import { useServices } from '../../shared/ServicesContext';
 import { LoadFailureScreen } from './LoadFailureScreen';
 import { LoadingScreen } from './LoadingScreen';
@@ -11,7 +11,8 @@ type Startup = { status: 'loading' } | { status: 'ready'; store: AppStore } | Lo
 
 /** Renders `children` with a store once the stored state has loaded. Until then no store exists. */
 export function StoreGate({ children }: { children: ReactNode }): ReactElement {
-  const { storage, generateId } = useServices();
+  const services = useServices();
+  const { storage, generateId } = services;
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
 
   useEffect(() => {
@@ -21,22 +22,22 @@ export function StoreGate({ children }: { children: ReactNode }): ReactElement {
       if (!isCurrent) return;
       setStartup(
         result.status === 'loaded'
-          ? { status: 'ready', store: createStore(storage, result.slices) }
+          ? { status: 'ready', store: createStore(services, result.slices) }
           : result,
       );
     });
     return () => {
       isCurrent = false;
     };
-  }, [startup.status, storage]);
+  }, [startup.status, services, storage]);
 
   function retryLoad(): void {
     setStartup({ status: 'loading' });
   }
 
-  function skipCorruptSlices(): void {
+  function skipCorruptRecords(): void {
     if (startup.status !== 'corrupt') return;
-    quarantineSlices(storage, startup.sliceNames, generateId()).then(retryLoad, () =>
+    quarantineRecords(storage, startup.keys, generateId()).then(retryLoad, () =>
       setStartup({ status: 'readFailed' }),
     );
   }
@@ -48,7 +49,11 @@ export function StoreGate({ children }: { children: ReactNode }): ReactElement {
       return <Provider store={startup.store}>{children}</Provider>;
     default:
       return (
-        <LoadFailureScreen status={startup.status} onRetry={retryLoad} onSkip={skipCorruptSlices} />
+        <LoadFailureScreen
+          status={startup.status}
+          onRetry={retryLoad}
+          onSkip={skipCorruptRecords}
+        />
       );
   }
 }

@@ -17,7 +17,8 @@ export const startup = {
   skip: {
     action: 'Open without it',
     title: 'Open without the damaged part?',
-    message: 'Your draft or settings may be missing. Everything that can be read is kept.',
+    message:
+      'Your draft, settings or an unsent change may be missing. Everything that can be read is kept.',
     confirm: 'Open anyway',
   },
   writeFailed: 'Not saved. Keep the app open and free up some storage.',

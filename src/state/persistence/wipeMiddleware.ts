@@ -1,0 +1,29 @@
+import type { AppMiddleware, AppThunk } from '../rootState';
+import { selectUserId } from '../session/sessionSelectors';
+import { accountDeleted } from '../session/sessionSlice';
+import { clearQuarantine } from './quarantineRecords';
+import { phoneWiped } from './wipeActions';
+
+function wipePhone(userId: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const keptJobIds = Object.entries(getState().savedJobs)
+      .filter(([ownerId]) => ownerId !== userId)
+      .flatMap(([, { records, entries }]) => Object.keys({ ...records, ...entries }));
+    // If another user has signed in since the request, the draft is that user's.
+    const { draft } = getState().jobs;
+    if (draft && selectUserId(getState()) !== null) keptJobIds.push(draft.id);
+    dispatch(phoneWiped({ userId, keptJobIds }));
+    clearQuarantine(services.storage, userId).catch((error: unknown) =>
+      services.crashReporter.reportError(error),
+    );
+  };
+}
+
+export const wipeMiddleware: AppMiddleware =
+  ({ dispatch }) =>
+  (next) =>
+  (action) => {
+    const result = next(action);
+    if (accountDeleted.match(action)) dispatch(wipePhone(action.payload.userId));
+    return result;
+  };
