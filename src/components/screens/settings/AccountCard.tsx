@@ -44,8 +44,8 @@ export function AccountCard({ email, onDeleted }: AccountCardProps): ReactElemen
     <>
       <ListCard>
         <ListRow
-          title={email}
-          subtitle={t('settings.account.signedIn')}
+          title={t('settings.account.signedIn')}
+          subtitle={email}
           leading={<Icon glyph={CircleUser} />}
         >
           {unsentCount > 0 && (

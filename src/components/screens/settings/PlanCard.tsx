@@ -28,20 +28,22 @@ export function PlanCard(): ReactElement {
 
   return (
     <CanvasPanel style={{ gap: 12 }}>
-      <Row gap={4}>
-        <Column flex={1}>
-          <Text variant="label" color="canvasMuted">
-            {t('settings.plan.label')}
-          </Text>
-          <Text role="heading" variant="heading" color="canvasLine">
-            {t(`settings.plan.${name}`)}
-          </Text>
-          <Text variant="caption" color="canvasMuted">
-            {t(`settings.plan.${detail}`, { count: daysLeft, date: endDate })}
-          </Text>
-        </Column>
-        <ElementThumbnail element={SAMPLE_ELEMENTS.foundation} size={80} />
-      </Row>
+      <Column>
+        <Row gap={4}>
+          <Column flex={1}>
+            <Text variant="label" color="canvasMuted">
+              {t('settings.plan.label')}
+            </Text>
+            <Text role="heading" variant="heading" color="canvasLine">
+              {t(`settings.plan.${name}`)}
+            </Text>
+          </Column>
+          <ElementThumbnail element={SAMPLE_ELEMENTS.foundation} size={60} />
+        </Row>
+        <Text variant="caption" color="canvasMuted">
+          {t(`settings.plan.${detail}`, { count: daysLeft, date: endDate })}
+        </Text>
+      </Column>
       {action && (
         <Button
           variant="primary"
