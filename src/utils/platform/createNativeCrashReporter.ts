@@ -31,8 +31,8 @@ export function createNativeCrashReporter(apiKey: string): CrashReporter {
   if (apiKey === '') return DISABLED_REPORTER;
   try {
     Bugsnag.start({ onError: redactEvent });
-  } catch (error) {
-    console.warn('Crash reporting is disabled: the native Bugsnag client is not started.', error);
+  } catch {
+    // Bugsnag throws if the native client is not started, which must not stop the app.
     return DISABLED_REPORTER;
   }
   return {
