@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../ui/FormatterContext';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useScaledWindowWidth } from '../../ui/useTextScale';
@@ -14,7 +15,7 @@ interface OrderFiguresProps {
   title: string;
   orderedYd: number;
   truckCount: number;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function OrderFigures({
@@ -30,19 +31,9 @@ export function OrderFigures({
   const isHeroSizeFitting = order.value.length * HERO_CHARACTER_WIDTH <= availableWidth;
   const trucks = t('common.truckCount', { count: truckCount });
 
-  return (
-    <Touchable
-      label={t('results.labeledValue', { label: title, value: `${order.text}, ${trucks}` })}
-      accessibilityHint={t('working.open')}
-      onPress={onPress}
-      style={{
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        justifyContent: 'space-between',
-        columnGap: 12,
-      }}
-    >
+  const label = t('results.labeledValue', { label: title, value: `${order.text}, ${trucks}` });
+  const figures = (
+    <Row isWrapping align="baseline" justify="space-between" style={{ columnGap: 12 }}>
       <Text variant={isHeroSizeFitting ? 'hero' : 'heading'} color="canvasLine">
         {order.value}
         <Text variant="number" color="canvasMuted" style={{ lineHeight: undefined }}>
@@ -55,6 +46,16 @@ export function OrderFigures({
           {` ${t('results.order.truckUnit', { count: truckCount })}`}
         </Text>
       </Text>
+    </Row>
+  );
+
+  return onPress ? (
+    <Touchable label={label} accessibilityHint={t('working.open')} onPress={onPress}>
+      {figures}
     </Touchable>
+  ) : (
+    <Column accessible role="group" aria-label={label}>
+      {figures}
+    </Column>
   );
 }
