@@ -2,8 +2,8 @@ import { selectJob, selectUserJobs } from '../jobs/jobSelectors';
 import type { AppThunk, RootState } from '../rootState';
 import { jobCursorChanged } from '../sync/syncSlice';
 import { callApiAsUser } from '../sync/syncStep';
-import { type ServerVersion, versionsPulled } from './savedJobsSlice';
-import { isReadableJob } from './savedJobsState';
+import { versionsPulled } from './savedJobsSlice';
+import { isReadableJob, type ServerVersion } from './savedJobsState';
 import { parseServerVersion, hasSameContent } from './serverVersions';
 
 /**

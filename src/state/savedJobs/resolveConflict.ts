@@ -5,8 +5,8 @@ import { createI18n } from '../../utils/i18n/createI18n';
 import { copyJob } from '../jobs/copyJob';
 import { selectUserJobs } from '../jobs/jobSelectors';
 import type { AppThunk } from '../rootState';
-import { conflictResolved, mutationConfirmed, type ServerVersion } from './savedJobsSlice';
-import { getCurrentJob, getLatestChange } from './savedJobsState';
+import { conflictResolved, mutationConfirmed } from './savedJobsSlice';
+import { getCurrentJob, getLatestChange, type ServerVersion } from './savedJobsState';
 import { hasSameContent, parseServerVersion } from './serverVersions';
 
 const conflictSchema = zJobConflict.extend({

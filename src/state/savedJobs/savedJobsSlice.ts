@@ -6,20 +6,14 @@ import {
   type EntryFailure,
   getLatestChange,
   type JobChange,
-  type JobRecord,
   type SavedJobsState,
+  type ServerVersion,
   type UserJobs,
 } from './savedJobsState';
+import { hasSameContent } from './serverVersions';
 
 type UserAction<Fields> = PayloadAction<{ userId: string } & Fields>;
 type EntryAction<Fields> = UserAction<{ jobId: string } & Fields>;
-
-/** A job's state on the server. A null `record` is a deleted job. */
-export interface ServerVersion {
-  jobId: string;
-  revision: number;
-  record: JobRecord | null;
-}
 
 const initialState: SavedJobsState = {};
 
@@ -70,13 +64,13 @@ export const savedJobsSlice = createSlice({
       else enqueueChange(userJobs, jobId, { type: 'delete' }, payload.timeMs);
     },
     jobRestored(state, { payload }: UserAction<{ snapshot: JobSnapshot; timeMs: number }>) {
+      const userJobs = getUserJobs(state, payload.userId);
       const { job } = payload.snapshot;
-      enqueueChange(
-        getUserJobs(state, payload.userId),
-        job.id,
-        { type: 'save', job },
-        payload.timeMs,
-      );
+      const confirmedJob = userJobs.records[job.id]?.job;
+      const isUnchanged =
+        !userJobs.entries[job.id]?.sent && confirmedJob && hasSameContent(confirmedJob, job);
+      if (isUnchanged) delete userJobs.entries[job.id];
+      else enqueueChange(userJobs, job.id, { type: 'save', job }, payload.timeMs);
     },
     mutationStarted(state, { payload }: EntryAction<{ mutationId: string }>) {
       const entry = state[payload.userId]?.entries[payload.jobId];

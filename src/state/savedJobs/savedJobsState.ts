@@ -19,6 +19,13 @@ export interface JobRecord {
   updatedAtMs: number;
 }
 
+/** A job's state on the server. A null `record` is a deleted job. */
+export interface ServerVersion {
+  jobId: string;
+  revision: number;
+  record: JobRecord | null;
+}
+
 export type JobChange = { type: 'save'; job: Job } | { type: 'delete' };
 
 export interface Mutation {

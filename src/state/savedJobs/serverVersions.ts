@@ -3,8 +3,7 @@ import type { JobElement } from '../../utils/api/generated/types.gen';
 import { zJob } from '../../utils/api/generated/zod.gen';
 import type { ReceivedJobChanges } from '../../utils/api/receivedJobChanges';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
-import type { ServerVersion } from './savedJobsSlice';
-import type { NewerJob } from './savedJobsState';
+import type { NewerJob, ServerVersion } from './savedJobsState';
 
 const receivedJobSchema = z.union([
   zJob,
