@@ -17,6 +17,8 @@ import {
 } from './storageFormat';
 
 export const LOAD_TIMEOUT_MS = 10_000;
+/** SQLite on Android 11 and earlier accepts 999 parameters per query. */
+const READ_BATCH_SIZE = 500;
 
 export type LoadFailure =
   { status: 'readFailed' } | { status: 'newerVersion' } | { status: 'corrupt'; keys: string[] };
@@ -49,6 +51,15 @@ function deserializeSlice(text: string): Record<string, unknown> | null {
   }
 }
 
+async function readJobTexts(storage: KeyValueStorage): Promise<Record<string, string | null>> {
+  const keys = (await storage.getAllKeys()).filter(isJobKey);
+  const textsByKey: Record<string, string | null> = {};
+  for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+    Object.assign(textsByKey, await storage.getMany(keys.slice(index, index + READ_BATCH_SIZE)));
+  }
+  return textsByKey;
+}
+
 async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
   const rawSlices: Partial<Record<PersistedSliceName, unknown>> = {};
   await Promise.all(
@@ -58,8 +69,7 @@ async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
     }),
   );
 
-  const jobKeys = (await storage.getAllKeys()).filter(isJobKey);
-  const { savedJobs, corruptKeys, hasNewerEntry } = parseSavedJobs(await storage.getMany(jobKeys));
+  const { savedJobs, corruptKeys, hasNewerEntry } = parseSavedJobs(await readJobTexts(storage));
 
   if (
     hasNewerEntry ||
