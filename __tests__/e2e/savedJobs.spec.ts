@@ -116,6 +116,16 @@ test('a job that another phone deletes closes with a notice', async ({ page }) =
   await expect(page.getByText('“Driveway” was deleted on another phone.')).toBeVisible();
 });
 
+test('an open job closes when the session expires', async ({ page }) => {
+  await signInWithJobs(page);
+  await getJobRow(page, 'Driveway').tap();
+  await tapButton(page, /^Patio, /);
+  await setOffline(page, true);
+  await stubJobsReply(page, 'GET', 401, { code: 'unauthenticated', message: 'Sign in.' });
+  await setOffline(page, false);
+  await expect(page.getByRole('button', { name: 'Sign in again' })).toBeVisible();
+});
+
 test.describe('when the server refuses a save for the subscription', () => {
   test('a save just made opens the paywall', async ({ page }) => {
     const email = await signInWithJobs(page);

@@ -86,7 +86,7 @@ export function JobEditorScreen({
         )}
       </ScreenContent>
       {limits.message && <LimitNotice message={limits.message} onDismiss={limits.clearMessage} />}
-      <UndoSnackbar onJobRestored={navigation.popToTop} />
+      <UndoSnackbar />
       <OrderFooter
         jobId={jobId}
         order={order}

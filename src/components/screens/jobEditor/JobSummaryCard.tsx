@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectInvalidJobInputs } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
+import { selectIsJobEditable } from '../../../state/jobs/jobSelectors';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import type { JobDetailsField } from '../../navigation/routes';
 import { Badge } from '../../ui/Badge';
@@ -27,6 +28,7 @@ export function JobSummaryCard({ job, onOpen }: JobSummaryCardProps): ReactEleme
   const { t } = useTranslation();
   const formatter = useFormatter();
   const invalidInputs = useAppSelector((state) => selectInvalidJobInputs(state, job.id));
+  const isEditable = useAppSelector((state) => selectIsJobEditable(state, job.id));
   const invalidCount = Object.keys(invalidInputs).length;
   const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   const cells: { field: JobDetailsField; value: string; unit?: string }[] = [
@@ -53,7 +55,7 @@ export function JobSummaryCard({ job, onOpen }: JobSummaryCardProps): ReactEleme
       <Row isWrapping style={{ paddingHorizontal: 8, paddingVertical: 4 }}>
         {cells.map(({ field, value, unit }) => {
           const caption = t(`jobEditor.summary.${field}`);
-          const valueText = value || t('jobEditor.addMix');
+          const valueText = value || t(isEditable ? 'jobEditor.addMix' : 'common.none');
           return (
             <Touchable
               key={field}
@@ -64,7 +66,11 @@ export function JobSummaryCard({ job, onOpen }: JobSummaryCardProps): ReactEleme
               <Text variant="label" color="textMuted">
                 {caption}
               </Text>
-              <Text variant="button" color={value ? 'text' : 'accentText'} numberOfLines={1}>
+              <Text
+                variant="button"
+                color={value || !isEditable ? 'text' : 'accentText'}
+                numberOfLines={1}
+              >
                 {valueText}
                 {unit && <Text variant="captionStrong" color="textMuted">{` ${unit}`}</Text>}
               </Text>

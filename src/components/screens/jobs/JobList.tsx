@@ -52,6 +52,7 @@ export function JobList({
     requirePaid('savedJobs', () => {
       const usedNames = selectSavedJobs(store.getState()).map(({ job }) => job.name);
       dispatch(duplicateJob(id, createUniqueName(name, usedNames)));
+      listRef.current?.scrollToOffset({ offset: 0 });
     });
   }
 

@@ -33,7 +33,7 @@ export function JobMarks({ item }: { item: JobListItem }): ReactElement {
           <>
             <Badge tone="error" label={t('jobs.failed')} />
             <Text variant="caption" color="riskHigh">
-              {t('jobs.failureReason', { reason: item.failureReason ?? '' })}
+              {item.failureReason}
             </Text>
           </>
         );

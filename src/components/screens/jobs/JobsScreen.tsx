@@ -114,11 +114,8 @@ export function JobsScreen(): ReactElement {
         {renderListEnd()}
       </JobList>
       <UndoSnackbar />
-      <Column
-        gap={8}
-        style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 }}
-      >
-        {(hasSavedJobs || isLoading) && query === '' && <ShortcutBar onSelect={startTakeoff} />}
+      {(hasSavedJobs || isLoading) && query === '' && <ShortcutBar onSelect={startTakeoff} />}
+      <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 }}>
         <Button
           variant="primary"
           icon={Plus}

@@ -13,7 +13,6 @@ export const jobs = {
   needsUpdate: 'Update the app',
   needsUpdateMessage: 'A newer version of Quarteryard saved this job. Update the app to open it.',
   failed: 'Not backed up',
-  failureReason: 'It’s safe on this phone. The reason given: {{reason}}',
   today: 'Today',
   yesterday: 'Yesterday',
   signIn: 'Sign in',
