@@ -23,16 +23,11 @@ function describeEntry(entry: UndoEntry, t: TFunction): string {
   }
 }
 
-interface UndoSnackbarProps {
-  /** Called after Undo has replaced the draft job, for a screen that shows that job. */
-  onJobRestored?: () => void;
-}
-
 /**
  * Its timer runs only while its screen has
  * focus: an offer made just before an editor opens is still there on return.
  */
-export function UndoSnackbar({ onJobRestored }: UndoSnackbarProps): ReactElement | null {
+export function UndoSnackbar(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const entry = useAppSelector(selectUndoEntry);
@@ -46,15 +41,10 @@ export function UndoSnackbar({ onJobRestored }: UndoSnackbarProps): ReactElement
 
   if (!entry || !isFocused) return null;
 
-  function handleUndo(): void {
-    dispatch(undoLastRemoval());
-    if (entry?.type === 'jobReplaced') onJobRestored?.();
-  }
-
   return (
     <Snackbar
       message={describeEntry(entry, t)}
-      onUndo={handleUndo}
+      onUndo={() => dispatch(undoLastRemoval())}
       onDismiss={() => dispatch(undoDismissed())}
     />
   );
