@@ -7,6 +7,7 @@ import type { StoredSlices } from '../rootState';
 import { sessionStateSchema } from '../session/sessionState';
 import { settingsStateSchema } from '../settings/settingsState';
 import { syncStateSchema } from '../sync/syncState';
+import { createChunkedStorage } from './createChunkedStorage';
 import { isJobKey } from './jobKeys';
 import { parseSavedJobs } from './parseSavedJobs';
 import {
@@ -55,7 +56,10 @@ async function readJobTexts(storage: KeyValueStorage): Promise<Record<string, st
   const keys = (await storage.getAllKeys()).filter(isJobKey);
   const textsByKey: Record<string, string | null> = {};
   for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-    Object.assign(textsByKey, await storage.getMany(keys.slice(index, index + READ_BATCH_SIZE)));
+    Object.assign(
+      textsByKey,
+      await createChunkedStorage(storage).getMany(keys.slice(index, index + READ_BATCH_SIZE)),
+    );
   }
   return textsByKey;
 }
@@ -64,7 +68,7 @@ async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
   const rawSlices: Partial<Record<PersistedSliceName, unknown>> = {};
   await Promise.all(
     PERSISTED_SLICE_NAMES.map(async (sliceName) => {
-      const text = await storage.getItem(getStorageKey(sliceName));
+      const text = await createChunkedStorage(storage).getItem(getStorageKey(sliceName));
       if (text !== null) rawSlices[sliceName] = deserializeSlice(text);
     }),
   );

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../utils/platform/services';
+import { createChunkedStorage } from './createChunkedStorage';
 import { isJobKey, parseJobKey } from './jobKeys';
 
 const KEY_PREFIX = 'quarantine:';
@@ -9,20 +10,22 @@ export async function quarantineRecords(
   keys: readonly string[],
   backupId: string,
 ): Promise<void> {
+  const chunkedStorage = createChunkedStorage(storage);
   for (const key of keys) {
-    const text = await storage.getItem(key);
+    const text = await chunkedStorage.getItem(key);
     if (text === null) continue;
-    await storage.setItem(`${KEY_PREFIX}${key}:${backupId}`, text);
-    await storage.removeItem(key);
+    await chunkedStorage.setItem(`${KEY_PREFIX}${key}:${backupId}`, text);
+    await chunkedStorage.removeItem(key);
   }
 }
 
 /** Removes all quarantined records except the queue entries of users other than `userId`. */
 export async function clearQuarantine(storage: KeyValueStorage, userId: string): Promise<void> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const chunkedStorage = createChunkedStorage(storage);
   for (const key of keys) {
     const originalKey = key.slice(KEY_PREFIX.length);
     if (!isJobKey(originalKey) || parseJobKey(originalKey).userId === userId)
-      await storage.removeItem(key);
+      await chunkedStorage.removeItem(key);
   }
 }

@@ -11,8 +11,9 @@ function wipePhone(userId: string): AppThunk {
       .flatMap(([, { records, entries }]) => Object.keys({ ...records, ...entries }));
     // If another user has signed in since the request, the draft is that user's.
     const { draft } = getState().jobs;
-    if (draft && selectUserId(getState()) !== null) keptJobIds.push(draft.id);
-    dispatch(phoneWiped({ userId, keptJobIds }));
+    const isOtherUserSignedIn = selectUserId(getState()) !== null;
+    if (draft && isOtherUserSignedIn) keptJobIds.push(draft.id);
+    dispatch(phoneWiped({ userId, keptJobIds, isOtherUserSignedIn }));
     clearQuarantine(services.storage, userId).catch((error: unknown) =>
       services.crashReporter.reportError(error),
     );

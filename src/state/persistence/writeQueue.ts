@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../utils/platform/services';
+import { createChunkedStorage } from './createChunkedStorage';
 import { isJobKey, parseJobKey } from './jobKeys';
 import { getStorageKey, PERSISTED_SLICE_NAMES } from './storageFormat';
 
@@ -42,6 +43,7 @@ function getStage(key: string, value: string | null): string {
  * pending and holds back the values after it.
  */
 export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOptions): WriteQueue {
+  const chunkedStorage = createChunkedStorage(storage);
   const pendingWrites = new Map<string, Write>();
   let activeFlush: Promise<boolean> | null = null;
 
@@ -59,8 +61,8 @@ export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOpti
     await Promise.resolve();
     try {
       for (let write = findNextWrite(); write; write = findNextWrite()) {
-        if (write.value === null) await storage.removeItem(write.key);
-        else await storage.setItem(write.key, write.value);
+        if (write.value === null) await chunkedStorage.removeItem(write.key);
+        else await chunkedStorage.setItem(write.key, write.value);
         if (pendingWrites.get(write.key) === write) pendingWrites.delete(write.key);
       }
     } catch {

@@ -1,33 +1,23 @@
-import { selectJob, selectUserJobs } from '../jobs/jobSelectors';
+import { selectUserJobs } from '../jobs/jobSelectors';
 import type { AppThunk, RootState } from '../rootState';
 import { jobCursorChanged } from '../sync/syncSlice';
 import { callApiAsUser } from '../sync/syncStep';
+import { hasDraftConflict } from './hasDraftConflict';
 import { versionsPulled } from './savedJobsSlice';
-import { isReadableJob, type ServerVersion } from './savedJobsState';
-import { parseServerVersion, hasSameContent } from './serverVersions';
+import type { ServerVersion } from './savedJobsState';
+import { parseServerVersion } from './serverVersions';
 
 /**
  * A version waits for a later pull if it removes or changes what an element draft is based on. Done
  * then saves on the old revision, and the conflict keeps both versions.
  */
-function shouldDeferVersion(state: RootState, { jobId, revision, record }: ServerVersion): boolean {
+function shouldDeferVersion(state: RootState, version: ServerVersion): boolean {
+  const { jobId, revision, record } = version;
   const { records, entries } = selectUserJobs(state);
   if (revision <= (records[jobId]?.revision ?? 0)) return false;
   // The repeated reply to a sent save would otherwise restore the record of a deleted job.
   if (!record && entries[jobId]?.sent) return true;
-
-  const localJob = selectJob(state, jobId);
-  const drafts = state.editor.elementDrafts.filter((draft) => draft.jobId === jobId);
-  if (!localJob || drafts.length === 0) return false;
-  const serverJob = record?.job;
-  if (!serverJob || !isReadableJob(serverJob)) return true;
-  return drafts.some(
-    (draft) =>
-      !hasSameContent(
-        localJob.elements.find(({ id }) => id === draft.id),
-        serverJob.elements.find(({ id }) => id === draft.id),
-      ),
-  );
+  return hasDraftConflict(state, version);
 }
 
 /** A damaged record is downloaded again by a pull from 0. */

@@ -79,7 +79,9 @@ export function pushJobs(userId: string): AppThunk<Promise<void>> {
       const jobId = selectNextJobId(getState(), refusedJobIds);
       if (jobId === undefined) return;
       await dispatch(sendMutation(userId, jobId));
-      if (selectUserJobs(getState()).entries[jobId]?.failure) refusedJobIds.add(jobId);
+      const entry = selectUserJobs(getState()).entries[jobId];
+      // `sent` remains after a 403 or a deferred conflict.
+      if (entry?.failure || entry?.sent) refusedJobIds.add(jobId);
     }
   };
 }

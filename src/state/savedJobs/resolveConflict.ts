@@ -5,6 +5,7 @@ import { createI18n } from '../../utils/i18n/createI18n';
 import { copyJob } from '../jobs/copyJob';
 import { selectUserJobs } from '../jobs/jobSelectors';
 import type { AppThunk } from '../rootState';
+import { hasDraftConflict } from './hasDraftConflict';
 import { conflictResolved, mutationConfirmed } from './savedJobsSlice';
 import { getCurrentJob, getLatestChange, type ServerVersion } from './savedJobsState';
 import { hasSameContent, parseServerVersion } from './serverVersions';
@@ -44,6 +45,9 @@ export function resolveConflict(userId: string, server: ServerVersion): AppThunk
       dispatch(mutationConfirmed({ userId, jobId, revision }));
       return;
     }
+
+    // The entry keeps its base revision, so the conflict repeats after Done and keeps both elements.
+    if (serverJob && hasDraftConflict(getState(), server)) return;
 
     // The copy's ID is the mutationId, so a conflict that repeats after a crash makes no second copy.
     const change = getLatestChange(entry);

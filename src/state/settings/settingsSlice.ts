@@ -22,7 +22,9 @@ export const settingsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(phoneWiped, () => initialState);
+    builder.addCase(phoneWiped, (state, { payload }) =>
+      payload.isOtherUserSignedIn ? state : initialState,
+    );
   },
   selectors: {
     selectUnitSystem: (state) => state.unitSystem,

@@ -36,7 +36,10 @@ export const undoSlice = createSlice({
       .addCase(jobDeleted, (state, { payload: { snapshot } }) => {
         state.entry = { type: 'jobDeleted', snapshot };
       })
-      .addMatcher(isAnyOf(signedOut, sessionExpired, phoneWiped), () => initialState)
+      .addCase(phoneWiped, (state, { payload }) =>
+        payload.isOtherUserSignedIn ? state : initialState,
+      )
+      .addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState)
       // After these actions, restoring an element could exceed a job limit or overwrite newer text.
       .addMatcher(isAnyOf(elementCommitted, elementDuplicated, elementDraftChanged), (state) => {
         if (state.entry?.type !== 'jobReplaced') state.entry = null;
