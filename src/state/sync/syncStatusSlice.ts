@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { phoneWiped } from '../persistence/wipeActions';
 import { jobSaved, mutationRefused } from '../savedJobs/savedJobsSlice';
-import { sessionExpired, signedOut } from '../session/sessionSlice';
+import { networkChanged, sessionExpired, signedOut } from '../session/sessionSlice';
 import type { SyncResult, SyncStatusState } from './syncState';
 
 const initialState: SyncStatusState = {
@@ -26,6 +26,10 @@ export const syncStatusSlice = createSlice({
     builder
       .addCase(jobSaved, (state, { payload }) => {
         state.justSavedJobId = payload.job.id;
+      })
+      // A save that waited for the network is a replay.
+      .addCase(networkChanged, (state) => {
+        state.justSavedJobId = null;
       })
       .addCase(mutationRefused, (state, { payload: { jobId, failure } }) => {
         if (failure.type === 'needsSubscription' && jobId === state.justSavedJobId) {

@@ -9,6 +9,7 @@ import { jobEditor } from './en/jobEditor';
 import { jobs } from './en/jobs';
 import { keypad } from './en/keypad';
 import { lastTruck } from './en/lastTruck';
+import { location } from './en/location';
 import { paywall } from './en/paywall';
 import { pierEditor } from './en/pierEditor';
 import { pours } from './en/pours';
@@ -20,6 +21,7 @@ import { startup } from './en/startup';
 import { stepsEditor } from './en/stepsEditor';
 import { sync } from './en/sync';
 import { units } from './en/units';
+import { weather } from './en/weather';
 import { working } from './en/working';
 
 export const englishStrings = {
@@ -34,6 +36,7 @@ export const englishStrings = {
   jobs,
   keypad,
   lastTruck,
+  location,
   paywall,
   pierEditor,
   pours,
@@ -45,5 +48,6 @@ export const englishStrings = {
   stepsEditor,
   sync,
   units,
+  weather,
   working,
 } as const;
