@@ -1,4 +1,3 @@
-/// <reference types="vite/client" />
 import { v4 as generateUuid } from 'uuid';
 import { createHttp } from '../../src/utils/platform/createHttp';
 import type { Services } from '../../src/utils/platform/services';
