@@ -1,6 +1,12 @@
 import type { KeyValueStorage } from '../../utils/platform/services';
 
-type ChunkedStorage = Pick<KeyValueStorage, 'getItem' | 'getMany' | 'setItem' | 'removeItem'>;
+interface ChunkedStorage extends Pick<
+  KeyValueStorage,
+  'getItem' | 'getMany' | 'setItem' | 'removeItem'
+> {
+  /** Removes the chunks that no manifest lists, which an interrupted write or removal leaves. */
+  removeOrphanChunks(): Promise<void>;
+}
 
 /** In UTF-16 code units, so at most 750 KB of UTF-8. Android reads about 2 MB per value. */
 const MAX_VALUE_LENGTH = 250_000;
@@ -10,6 +16,19 @@ const MANIFEST_PATTERN = /^chunks:(\d+):(\d+)$/;
 
 function getChunkKey(key: string, generation: number, index: number): string {
   return `${CHUNK_KEY_PREFIX}${key}#${generation}:${index}`;
+}
+
+function getRecordKey(chunkKey: string): string {
+  return chunkKey.slice(CHUNK_KEY_PREFIX.length, chunkKey.lastIndexOf('#'));
+}
+
+/** Returns the chunk keys that `text`, the stored value of `key`, lists. Empty unless it is a manifest. */
+function listChunkKeys(key: string, text: string | null): string[] {
+  const manifest = text?.match(MANIFEST_PATTERN);
+  if (!manifest) return [];
+  return Array.from({ length: Number(manifest[2]) }, (_, index) =>
+    getChunkKey(key, Number(manifest[1]), index),
+  );
 }
 
 function splitValue(value: string): string[] {
@@ -96,6 +115,11 @@ export function createChunkedStorage(storage: KeyValueStorage): ChunkedStorage {
     async removeItem(key) {
       await storage.removeItem(key);
       await removeChunks(key, []);
+    },
+    async removeOrphanChunks() {
+      for (const key of new Set([...(await loadChunkKeys())].map(getRecordKey))) {
+        await removeChunks(key, listChunkKeys(key, await storage.getItem(key)));
+      }
     },
   };
 }

@@ -45,6 +45,8 @@ function getStage(key: string, value: string | null): string {
 export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOptions): WriteQueue {
   const chunkedStorage = createChunkedStorage(storage);
   const pendingWrites = new Map<string, Write>();
+  // Precedes the first write, whose chunks have no manifest yet. A failure is retried at the next launch.
+  const orphanRemoval = chunkedStorage.removeOrphanChunks().catch(() => undefined);
   let activeFlush: Promise<boolean> | null = null;
 
   function findNextWrite(): Write | undefined {
@@ -57,8 +59,8 @@ export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOpti
   }
 
   async function writePendingValues(): Promise<boolean> {
-    // Yields once, so that all values changed by the current action are pending before the first write.
-    await Promise.resolve();
+    // Always yields, so that all values changed by the current action are pending before the first write.
+    await orphanRemoval;
     try {
       for (let write = findNextWrite(); write; write = findNextWrite()) {
         if (write.value === null) await chunkedStorage.removeItem(write.key);
