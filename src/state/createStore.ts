@@ -10,6 +10,8 @@ import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
 import { createApiClient } from '../utils/api/createApiClient';
 import type { Services } from '../utils/platform/services';
 import { editorSlice } from './editor/editorSlice';
+import { forecastSlice } from './forecast/forecastSlice';
+import { forecastStatusSlice } from './forecast/forecastStatusSlice';
 import { jobsSlice } from './jobs/jobsSlice';
 import { saveEditsMiddleware } from './jobs/saveEditsMiddleware';
 import { navigationSlice } from './navigation/navigationSlice';
@@ -104,8 +106,10 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
       sync: persistSlice('sync', syncSlice.reducer),
       session: persistSlice('session', sessionSlice.reducer),
       navigation: persistSlice('navigation', navigationSlice.reducer),
+      forecast: persistSlice('forecast', forecastSlice.reducer),
       savedJobs: savedJobsSlice.reducer,
       syncStatus: syncStatusSlice.reducer,
+      forecastStatus: forecastStatusSlice.reducer,
       undo: undoSlice.reducer,
       persistence: persistenceSlice.reducer,
     }),

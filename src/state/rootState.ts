@@ -3,6 +3,7 @@ import type { Billing } from '../utils/api/billing';
 import type { ApiClient } from '../utils/api/createApiClient';
 import type { Services } from '../utils/platform/services';
 import type { EditorState } from './editor/editorState';
+import type { ForecastState, ForecastStatusState } from './forecast/forecastState';
 import type { JobsState } from './jobs/jobsState';
 import type { NavigationState } from './navigation/navigationState';
 import type { PersistenceState } from './persistence/persistenceSlice';
@@ -19,6 +20,7 @@ export interface PersistedSlices {
   sync: SyncState;
   session: SessionState;
   navigation: NavigationState;
+  forecast: ForecastState;
   savedJobs: SavedJobsState;
 }
 
@@ -26,6 +28,7 @@ export type StoredSlices = Partial<PersistedSlices>;
 
 export interface RootState extends PersistedSlices {
   syncStatus: SyncStatusState;
+  forecastStatus: ForecastStatusState;
   undo: UndoState;
   persistence: PersistenceState;
 }

@@ -3,6 +3,7 @@ import { zJob } from '../../../src/utils/api/generated/zod.gen';
 import type { FakeBackend, FakeUser } from './fakeBackend';
 import { createErrorReply, type FakeReply } from './fakeReply';
 import { applyJobMutation, listJobChanges } from './jobRoutes';
+import { routeSiteRequest } from './siteRoutes';
 
 export interface FakeRequest {
   /** The method and the path, as in "PUT /jobs". A job's id appears as "{id}". */
@@ -61,9 +62,12 @@ export function routeRequest(backend: FakeBackend, request: FakeRequest): FakeRe
     return { status: 200, data: backend.createSession(backend.findOrCreateUser(email)) };
   }
   const session = backend.sessionsByToken.get(request.token ?? '');
-  if (!session || session.expiresAtMs <= backend.clock.getTimeMs()) {
-    return createErrorReply(401, 'unauthenticated');
-  }
-  if (session.user.isDeleted) return createErrorReply(401, 'account_deleted');
-  return routeUserRequest(backend, session.user, request);
+  const nowMs = backend.clock.getTimeMs();
+  const user = session && session.expiresAtMs > nowMs ? session.user : null;
+  const isPaid = !!user && !user.isDeleted && backend.getAccount(user).tier !== 'free';
+  const siteReply = routeSiteRequest(request.route, request.parameters, { nowMs, isPaid });
+  if (siteReply) return siteReply;
+  if (!user) return createErrorReply(401, 'unauthenticated');
+  if (user.isDeleted) return createErrorReply(401, 'account_deleted');
+  return routeUserRequest(backend, user, request);
 }

@@ -5,6 +5,7 @@ import {
   selectInvalidJobInputs,
   selectUnfinishedDrafts,
 } from '../editor/editorSelectors';
+import { selectSeismicCategory } from '../forecast/forecastSelectors';
 import type { AppThunk, RootState } from '../rootState';
 import { jobDeleted, jobRestored, jobSaved } from '../savedJobs/savedJobsSlice';
 import { selectIsPaid, selectUserId } from '../session/sessionSelectors';
@@ -27,11 +28,14 @@ function createSnapshot(state: RootState, job: Job): JobSnapshot {
   };
 }
 
-/** Queues `job` for the signed-in user. */
+/** Queues `job` for the signed-in user, with the cached seismic category of its site. */
 export function saveJob(job: Job): AppThunk {
   return (dispatch, getState, { services }) => {
     const userId = selectUserId(getState());
-    if (userId !== null) dispatch(jobSaved({ userId, job, timeMs: services.clock.getTimeMs() }));
+    if (userId === null) return;
+    const seismicCategory = selectSeismicCategory(getState(), job);
+    const timeMs = services.clock.getTimeMs();
+    dispatch(jobSaved({ userId, job: { ...job, seismicCategory }, timeMs }));
   };
 }
 

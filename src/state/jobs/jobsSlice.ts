@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Job, JobElement } from '../../utils/api/generated/types.gen';
+import type { Job, JobElement, Place } from '../../utils/api/generated/types.gen';
 import { moveElementToPour } from '../../utils/job/pours';
 import { type PourChanges, updatePourDetails } from '../../utils/job/updatePourDetails';
 import { FORMAT_VERSION } from '../persistence/storageFormat';
@@ -47,6 +47,15 @@ export const jobsSlice = createSlice({
     draftJobSaved: () => initialState,
     jobChanged(state, { payload }: JobAction<{ changes: Partial<Job> }>) {
       editJob(state, payload.jobId, (job) => Object.assign(job, payload.changes));
+    },
+    /** A null `place` removes the location. */
+    jobLocationChanged(state, { payload: { jobId, place } }: JobAction<{ place: Place | null }>) {
+      editJob(state, jobId, (job) => {
+        job.lat = place?.lat ?? null;
+        job.lon = place?.lon ?? null;
+        job.placeLabel = place?.label ?? '';
+        job.seismicCategory = null;
+      });
     },
     pourChanged(state, { payload }: JobAction<{ pourNumber: number; changes: PourChanges }>) {
       editJob(state, payload.jobId, (job) => {
@@ -110,6 +119,7 @@ export const {
   draftJobReplaced,
   draftJobSaved,
   jobChanged,
+  jobLocationChanged,
   pourChanged,
   elementCommitted,
   elementRenamed,
@@ -122,6 +132,7 @@ export const {
 
 export const isJobEdit = isAnyOf(
   jobChanged,
+  jobLocationChanged,
   pourChanged,
   elementCommitted,
   elementRenamed,

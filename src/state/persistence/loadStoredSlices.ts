@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../utils/platform/services';
 import { editorStateSchema } from '../editor/editorState';
+import { type ForecastState, forecastStateSchema } from '../forecast/forecastState';
 import { jobsStateSchema } from '../jobs/jobsState';
 import { navigationStateSchema } from '../navigation/navigationState';
 import type { StoredSlices } from '../rootState';
@@ -20,6 +21,7 @@ import {
 export const LOAD_TIMEOUT_MS = 10_000;
 /** SQLite on Android 11 and earlier accepts 999 parameters per query. */
 const READ_BATCH_SIZE = 500;
+const USER_DATA_SLICE_NAMES = PERSISTED_SLICE_NAMES.filter((name) => name !== 'forecast');
 
 export type LoadFailure =
   { status: 'readFailed' } | { status: 'newerVersion' } | { status: 'corrupt'; keys: string[] };
@@ -64,10 +66,18 @@ async function readJobTexts(storage: KeyValueStorage): Promise<Record<string, st
   return textsByKey;
 }
 
+/** The server can refill the cache, so an unreadable, invalid or newer one counts as absent. */
+async function readForecastCache(storage: KeyValueStorage): Promise<ForecastState | undefined> {
+  const text = await createChunkedStorage(storage)
+    .getItem(getStorageKey('forecast'))
+    .catch(() => null);
+  return text === null ? undefined : forecastStateSchema.safeParse(deserializeSlice(text)).data;
+}
+
 async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
   const rawSlices: Partial<Record<PersistedSliceName, unknown>> = {};
   await Promise.all(
-    PERSISTED_SLICE_NAMES.map(async (sliceName) => {
+    USER_DATA_SLICE_NAMES.map(async (sliceName) => {
       const text = await createChunkedStorage(storage).getItem(getStorageKey(sliceName));
       if (text !== null) rawSlices[sliceName] = deserializeSlice(text);
     }),
@@ -83,7 +93,7 @@ async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
   }
   const { data, error } = storedSlicesSchema.safeParse(rawSlices);
   if (error || corruptKeys.length > 0) {
-    const sliceNames = PERSISTED_SLICE_NAMES.filter((sliceName) =>
+    const sliceNames = USER_DATA_SLICE_NAMES.filter((sliceName) =>
       error?.issues.some((issue) => issue.path[0] === sliceName),
     );
     return { status: 'corrupt', keys: [...sliceNames.map(getStorageKey), ...corruptKeys] };
@@ -93,7 +103,8 @@ async function readSlices(storage: KeyValueStorage): Promise<LoadResult> {
   const draftId = data.jobs?.draft?.id;
   if (draftId && Object.values(savedJobs).some(({ entries }) => draftId in entries))
     delete data.jobs;
-  return { status: 'loaded', slices: { ...data, savedJobs } };
+  const forecast = await readForecastCache(storage);
+  return { status: 'loaded', slices: { ...data, savedJobs, ...(forecast && { forecast }) } };
 }
 
 /**

@@ -12,6 +12,7 @@ export const PERSISTED_SLICE_NAMES = [
   'sync',
   'session',
   'navigation',
+  'forecast',
 ] as const;
 
 export type PersistedSliceName = (typeof PERSISTED_SLICE_NAMES)[number];

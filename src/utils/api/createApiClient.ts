@@ -1,8 +1,26 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
+import type { Coordinates } from '../weather/coordinates';
 import { ApiFailure } from './apiFailure';
-import type { Account, Job, Session } from './generated/types.gen';
-import { zAccount, zDeleteJobResponse, zSaveJobResponse, zSession } from './generated/zod.gen';
+import type {
+  Account,
+  Forecast,
+  Job,
+  NearestPlace,
+  PlaceList,
+  Seismic,
+  Session,
+} from './generated/types.gen';
+import {
+  zAccount,
+  zDeleteJobResponse,
+  zForecast,
+  zGetNearestPlaceResponse,
+  zGetSeismicResponse,
+  zSaveJobResponse,
+  zSearchPlacesResponse,
+  zSession,
+} from './generated/zod.gen';
 import { type ReceivedJobChanges, receivedJobChangesSchema } from './receivedJobChanges';
 import { sendRequest } from './sendRequest';
 
@@ -23,6 +41,11 @@ export interface ApiClient {
   listJobs(request: { cursor: number }): Promise<ReceivedJobChanges>;
   saveJob(request: Mutation & { job: Job }): Promise<{ revision: number }>;
   deleteJob(request: Mutation & { id: string }): Promise<{ revision: number }>;
+  /** Returns today only, unless the token is paid. */
+  getForecast(request: Coordinates): Promise<Forecast>;
+  searchPlaces(request: { query: string }): Promise<PlaceList>;
+  getNearestPlace(request: Coordinates): Promise<NearestPlace>;
+  getSeismic(request: Coordinates): Promise<Seismic>;
 }
 
 export function createApiClient(
@@ -72,5 +95,13 @@ export function createApiClient(
     saveJob: (data) => requestUserBody(zSaveJobResponse, { method: 'PUT', url: '/jobs', data }),
     deleteJob: ({ id, ...params }) =>
       requestUserBody(zDeleteJobResponse, { method: 'DELETE', url: `/jobs/${id}`, params }),
+    getForecast: (params) =>
+      requestUserBody(zForecast, { method: 'GET', url: '/forecast', params }),
+    searchPlaces: (params) =>
+      requestBody(zSearchPlacesResponse, { method: 'GET', url: '/places', params }),
+    getNearestPlace: (params) =>
+      requestBody(zGetNearestPlaceResponse, { method: 'GET', url: '/places/nearest', params }),
+    getSeismic: (params) =>
+      requestBody(zGetSeismicResponse, { method: 'GET', url: '/seismic', params }),
   };
 }
