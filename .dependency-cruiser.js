@@ -12,12 +12,14 @@ const NATIVE_SERVICE_PACKAGES = [
   '@bugsnag/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
+  '@react-native-community/geolocation',
   '@react-native-community/netinfo',
   '@react-native-google-signin/google-signin',
   'react-native-config',
   'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-keychain',
+  'react-native-maps',
 ];
 
 const pureLayerRules = Object.entries(PURE_IMPORTS).map(([directory, allowedDirectories]) => ({

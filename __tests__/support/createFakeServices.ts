@@ -1,5 +1,6 @@
 import axios, { AxiosError } from 'axios';
 import { createBillingFake } from '../../dev/fakes/createBillingFake';
+import { createGeolocationFake } from '../../dev/fakes/createGeolocationFake';
 import { createGoogleSignInFake } from '../../dev/fakes/createGoogleSignInFake';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createMemoryTokenStore } from '../../dev/fakes/createMemoryTokenStore';
@@ -34,6 +35,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     crashReporter: { reportError: jest.fn() },
     haptics: { playCue: jest.fn() },
     clock: { getTimeMs: () => Date.UTC(2027, 9, 6, 12) },
+    geolocation: createGeolocationFake(),
+    SiteMap: () => null,
     DatePicker: () => null,
     generateId: generateSequentialId,
     ...overrides,

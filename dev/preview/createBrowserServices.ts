@@ -3,12 +3,15 @@ import { createHttp } from '../../src/utils/platform/createHttp';
 import type { Services } from '../../src/utils/platform/services';
 import { createBillingFake } from '../fakes/createBillingFake';
 import { createFaultyStorage } from '../fakes/createFaultyStorage';
+import { createGeolocationFake } from '../fakes/createGeolocationFake';
 import { createGoogleSignInFake } from '../fakes/createGoogleSignInFake';
 import { createNetworkFake } from '../fakes/createNetworkFake';
 import { rejectRequestsWhileOffline } from '../fakes/rejectRequestsWhileOffline';
+import { BrowserSiteMap } from './BrowserSiteMap';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import {
   getBillingFault,
+  getGeolocationOutcome,
   getNetworkStatus,
   getSignInEmail,
   getSignInOutcome,
@@ -37,6 +40,8 @@ export function createBrowserServices(): Services {
     crashReporter: { reportError: (error) => console.error('Crash report:', error) },
     haptics: { playCue: (cue) => console.debug(`Haptic cue: ${cue}`) },
     clock: { getTimeMs: () => Date.now() },
+    geolocation: createGeolocationFake(getGeolocationOutcome),
+    SiteMap: BrowserSiteMap,
     DatePicker: FaultyDatePicker,
     generateId: () => generateUuid(),
   };

@@ -1,10 +1,12 @@
 import type { GoogleSignInResult, Services } from '../../src/utils/platform/services';
 import { BILLING_FAULTS, type BillingFault } from '../fakes/createBillingFake';
 import { STORAGE_FAULTS, type StorageFault } from '../fakes/createFaultyStorage';
+import { GEOLOCATION_OUTCOMES, type GeolocationOutcome } from '../fakes/createGeolocationFake';
 import { DEFAULT_EMAIL, SIGN_IN_OUTCOMES } from '../fakes/createGoogleSignInFake';
 import { ACCOUNT_STATES, setSignedInAccountState } from '../fakes/setAccountState';
 import {
   BILLING_FAULT_KEY,
+  GEOLOCATION_OUTCOME_KEY,
   NETWORK_CHANGE_EVENT,
   NETWORK_KEY,
   RENDER_FAULT_KEY,
@@ -42,6 +44,10 @@ export function getSignInOutcome(): GoogleSignInResult['status'] {
   return readOption(SIGN_IN_OUTCOME_KEY, SIGN_IN_OUTCOMES);
 }
 
+export function getGeolocationOutcome(): GeolocationOutcome {
+  return readOption(GEOLOCATION_OUTCOME_KEY, GEOLOCATION_OUTCOMES);
+}
+
 export function getSignInEmail(): string {
   return localStorage.getItem(SIGN_IN_EMAIL_KEY) || DEFAULT_EMAIL;
 }
@@ -68,6 +74,7 @@ function bindStoredField(id: string, key: string, value: string): void {
 export function bindDevControls(services: Services): void {
   bindStoredField('sign-in-email', SIGN_IN_EMAIL_KEY, getSignInEmail());
   bindStoredField('sign-in-outcome', SIGN_IN_OUTCOME_KEY, getSignInOutcome());
+  bindStoredField('geolocation-outcome', GEOLOCATION_OUTCOME_KEY, getGeolocationOutcome());
   bindStoredField('billing-fault', BILLING_FAULT_KEY, getBillingFault());
   bindStoredField('storage-fault', STORAGE_FAULT_KEY, getStorageFault());
   bindStoredField('render-fault', RENDER_FAULT_KEY, getRenderFault());

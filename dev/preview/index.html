@@ -50,6 +50,15 @@
         </select></label
       >
       <label>
+        Current position
+        <select id="geolocation-outcome">
+          <option value="located">Boise, ID</option>
+          <option value="denied">Permission denied</option>
+          <option value="timedOut">Timed out</option>
+          <option value="unavailable">Unavailable</option>
+        </select></label
+      >
+      <label>
         Render fault
         <select id="render-fault">
           <option value="none">None</option>

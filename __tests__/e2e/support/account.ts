@@ -20,7 +20,7 @@ async function openAppIfClosed(page: Page) {
   if (page.url() === 'about:blank') await page.goto('/');
 }
 
-async function setDevValue(page: Page, key: string, value: string) {
+export async function setDevValue(page: Page, key: string, value: string): Promise<void> {
   await openAppIfClosed(page);
   await page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), { key, value });
 }

@@ -10,6 +10,7 @@ it('needs only API_URL', () => {
     googleWebClientId: '',
     googleIosClientId: '',
     googleIosUrlScheme: '',
+    googleMapsAndroidApiKey: '',
     bugsnagApiKey: '',
   });
 });

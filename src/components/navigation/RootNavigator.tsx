@@ -14,10 +14,12 @@ import { ElementEditorScreen } from '../screens/elementEditor/ElementEditorScree
 import { JobDetailsScreen } from '../screens/jobDetails/JobDetailsScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
 import { LastTruckScreen } from '../screens/lastTruck/LastTruckScreen';
+import { LocationScreen } from '../screens/location/LocationScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PourScreen } from '../screens/pour/PourScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { useSessionLifecycle } from '../shared/useSessionLifecycle';
 import { useSyncLifecycle } from '../shared/useSyncLifecycle';
 import type { Theme } from '../ui/theme';
@@ -56,6 +58,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="JobEditor" component={JobEditorScreen} />
         <Stack.Screen name="JobDetails" component={JobDetailsScreen} />
+        <Stack.Screen name="Location" component={LocationScreen} />
+        <Stack.Screen name="Weather" component={WeatherScreen} />
         <Stack.Screen name="ElementEditor" component={ElementEditorScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="CutList" component={CutListScreen} />

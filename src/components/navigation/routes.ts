@@ -14,13 +14,15 @@ export type TabParamList = {
 export type JobDetailsField = 'waste' | 'truck' | 'rebar' | 'mix';
 
 /** A feature that needs a trial or a subscription. Each has an entry in the paywall's table. */
-export type PaidFeature = 'savedJobs';
+export type PaidFeature = 'savedJobs' | 'forecast';
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   JobEditor: { jobId: string };
   JobDetails: { jobId: string; field?: JobDetailsField };
   ElementEditor: { elementId: string; isShortcut: boolean };
+  Location: { jobId: string };
+  Weather: { jobId: string };
   Results: { jobId: string };
   Pour: { jobId: string; pourNumber: number };
   /** The list starts with `barSize`. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { FieldError } from './FieldError';
@@ -9,6 +9,7 @@ import { Text } from './Text';
 interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 /** A labeled field for the system keyboard. The input covers the whole frame, label included. */

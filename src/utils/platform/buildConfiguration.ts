@@ -6,6 +6,7 @@ export interface BuildConfiguration {
   googleWebClientId: string;
   googleIosClientId: string;
   googleIosUrlScheme: string;
+  googleMapsAndroidApiKey: string;
   bugsnagApiKey: string;
 }
 
@@ -24,6 +25,7 @@ export function readBuildConfiguration(): BuildConfiguration {
     googleWebClientId: Config.GOOGLE_WEB_CLIENT_ID ?? '',
     googleIosClientId: Config.GOOGLE_IOS_CLIENT_ID ?? '',
     googleIosUrlScheme: Config.GOOGLE_IOS_URL_SCHEME ?? '',
+    googleMapsAndroidApiKey: Config.GOOGLE_MAPS_ANDROID_API_KEY ?? '',
     bugsnagApiKey: Config.BUGSNAG_API_KEY ?? '',
   };
 }

@@ -2,9 +2,11 @@ import { createServerBilling } from '../api/billing';
 import type { BuildConfiguration } from './buildConfiguration';
 import { createHttp } from './createHttp';
 import { createNativeCrashReporter } from './createNativeCrashReporter';
+import { createNativeGeolocation } from './createNativeGeolocation';
 import { createNativeGoogleSignIn } from './createNativeGoogleSignIn';
 import { createNativeHaptics } from './createNativeHaptics';
 import { createNativeNetwork } from './createNativeNetwork';
+import { createNativeSiteMap } from './createNativeSiteMap';
 import { createNativeStorage } from './createNativeStorage';
 import { createNativeTokenStore } from './createNativeTokenStore';
 import { generateNativeId } from './generateNativeId';
@@ -24,6 +26,8 @@ export function createNativeServices(buildConfiguration: BuildConfiguration): Se
     crashReporter,
     haptics: createNativeHaptics(),
     clock: { getTimeMs: () => Date.now() },
+    geolocation: createNativeGeolocation(),
+    SiteMap: createNativeSiteMap(buildConfiguration.googleMapsAndroidApiKey),
     DatePicker: NativeDatePicker,
     generateId: generateNativeId,
   };

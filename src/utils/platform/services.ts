@@ -64,6 +64,23 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export type GeolocationFailure = 'denied' | 'timedOut' | 'unavailable';
+
+export type GeolocationResult =
+  { status: 'located'; lat: number; lon: number } | { status: GeolocationFailure };
+
+export interface Geolocation {
+  /** Requests the permission if needed. Does not reject. */
+  getPosition(): Promise<GeolocationResult>;
+}
+
+/** A site map fills its parent's width and sets its own height. `label` is its accessible name. */
+export interface SiteMapProps {
+  lat: number;
+  lon: number;
+  label: string;
+}
+
 /** Everything that the app needs from the device. An entry point creates it and passes it to App. */
 export interface Services {
   configuration: Configuration;
@@ -77,6 +94,8 @@ export interface Services {
   crashReporter: CrashReporter;
   haptics: Haptics;
   clock: Clock;
+  geolocation: Geolocation;
+  SiteMap: ComponentType<SiteMapProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Returns a random UUID. */
   generateId(): string;

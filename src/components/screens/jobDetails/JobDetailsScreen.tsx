@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { JobTextField } from './JobTextField';
+import { LocationLink } from './LocationLink';
 import { ReadOnlyJobDetails } from './ReadOnlyJobDetails';
 import { RebarSection } from './RebarSection';
 import { useJobNumberForm } from './useJobNumberForm';
@@ -52,6 +53,7 @@ function JobDetailsForm({ job, initialField, onClose }: JobDetailsFormProps): Re
         />
         <JobTextField job={job} fieldName="customerName" autoCapitalize="words" />
         <JobTextField job={job} fieldName="address" autoCapitalize="words" />
+        <LocationLink job={job} />
         <SectionTitle>{t('jobEditor.details.concrete')}</SectionTitle>
         <NumberFieldRow
           fields={[

@@ -9,6 +9,7 @@ import { useFormatter } from '../../ui/FormatterContext';
 import { Screen, ScreenContent } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { LocationLink } from './LocationLink';
 
 const TEXT_FIELD_NAMES = ['name', 'customerName', 'address', 'notes'] as const;
 
@@ -49,6 +50,7 @@ export function ReadOnlyJobDetails({
       <ScreenContent hasBottomInset>
         <ReadOnlyNotice jobId={job.id} />
         <ReadOnlyFields fields={textFields} />
+        <LocationLink job={job} />
         <SectionTitle>{t('jobEditor.details.concrete')}</SectionTitle>
         <ReadOnlyFields fields={concreteFields} />
         <SectionTitle>{t('jobEditor.details.rebar')}</SectionTitle>

@@ -16,6 +16,7 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useScaledWindowWidth } from '../../ui/useTextScale';
+import { LocationRow } from './LocationRow';
 
 const COMPACT_WINDOW_WIDTH = 340;
 
@@ -41,6 +42,7 @@ export function JobSummaryCard({ job, onOpen }: JobSummaryCardProps): ReactEleme
 
   return (
     <ListCard>
+      <LocationRow job={job} isCompact={isCompact} />
       <ListRow
         title={t('jobEditor.details.title')}
         subtitle={contact || t('jobEditor.detailsHint')}

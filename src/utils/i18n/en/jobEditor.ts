@@ -1,5 +1,13 @@
 export const jobEditor = {
   detailsHint: 'Name, customer, address, notes',
+  location: {
+    prompt: 'Set location',
+    promptHint: 'Needed for pour weather',
+    riskToday: 'Pour risk today',
+    riskOnDate: 'Pour risk {{date}}',
+    loading: 'Checking the weather…',
+    noForecast: 'No forecast right now',
+  },
   invalidCount_one: '{{count}} entry to fix',
   invalidCount_other: '{{count}} entries to fix',
   summary: { waste: 'Waste', truck: 'Truck', rebar: 'Rebar', mix: 'Mix' },
