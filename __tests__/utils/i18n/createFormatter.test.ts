@@ -92,3 +92,23 @@ describe('the metric formatter', () => {
     expect(formatter.formatTons(10).text).toBe('9.1 t');
   });
 });
+
+describe('weather in metric units', () => {
+  const formatter = createFormatter(t, 'metric');
+
+  it.each([
+    [68, '20°C'],
+    [31.5, '0°C'],
+    [14, '-10°C'],
+  ])('formats %d °F as %s', (temperatureF, expectedText) => {
+    expect(formatter.formatTemperature(temperatureF).text).toBe(expectedText);
+  });
+
+  it('converts a wind speed', () => {
+    expect(formatter.formatWindSpeed(17).text).toBe('27 km/h');
+  });
+
+  it('converts an evaporation rate', () => {
+    expect(formatter.formatEvaporationRate(0.2).text).toBe('1.0 kg/m²/h');
+  });
+});

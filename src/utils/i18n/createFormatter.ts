@@ -5,6 +5,7 @@ import { formatCompactFeetInches, formatFeetInches, formatInches } from '../unit
 import {
   CUBIC_METERS_PER_CUBIC_YARD,
   KILOGRAMS_PER_POUND,
+  KILOMETERS_PER_MILE,
   METERS_PER_FOOT,
   MILLIMETERS_PER_INCH,
   SQUARE_METERS_PER_SQUARE_FOOT,
@@ -45,6 +46,10 @@ export interface Formatter {
   formatLinearLength: (lengthFt: number) => Quantity;
   formatWeight: (weightLb: number) => Quantity;
   formatTons: (weightTons: number) => Quantity;
+  /** Whole degrees: 72°F or 22°C. */
+  formatTemperature: (temperatureF: number) => Quantity;
+  formatWindSpeed: (speedMph: number) => Quantity;
+  formatEvaporationRate: (rateLbPerSqFtHour: number) => Quantity;
 }
 
 /** `factor` converts from the stored imperial unit. */
@@ -53,7 +58,10 @@ interface DisplayUnit {
   factor: number;
 }
 
-type DisplayUnits = Record<'volume' | 'area' | 'linearLength' | 'weight' | 'tons', DisplayUnit>;
+type DisplayUnits = Record<
+  'volume' | 'area' | 'linearLength' | 'weight' | 'tons' | 'windSpeed' | 'evaporationRate',
+  DisplayUnit
+>;
 
 /** Keeps floating-point noise, as in 100.00000000000001, from rounding up a whole step. */
 const ROUND_UP_TOLERANCE = 1e-9;
@@ -61,11 +69,12 @@ const ROUND_UP_TOLERANCE = 1e-9;
 /** Looks up every unit label once, because formatting runs on each keystroke. */
 export function createFormatter(t: TFunction, unitSystem: UnitSystem): Formatter {
   const isMetric = unitSystem === 'metric';
-  const { volume, area, linearLength, weight, tons } = isMetric
+  const { volume, area, linearLength, weight, tons, windSpeed, evaporationRate } = isMetric
     ? getMetricUnits(t)
     : getImperialUnits(t);
   const metersLabel = t('units.meters');
   const millimetersLabel = t('units.millimeters');
+  const temperatureLabel = t(isMetric ? 'units.celsius' : 'units.fahrenheit');
 
   function formatPlanLength(lengthFt: number): string {
     return isMetric
@@ -81,6 +90,11 @@ export function createFormatter(t: TFunction, unitSystem: UnitSystem): Formatter
 
   function formatTruckCapacity(volumeYd: number): Quantity {
     return createQuantity(formatDecimal(volumeYd * volume.factor, 2), volume);
+  }
+
+  function formatTemperature(temperatureF: number): Quantity {
+    const value = formatDecimal(isMetric ? convertToCelsius(temperatureF) : temperatureF, 0);
+    return { value, unit: temperatureLabel, text: `${value}${temperatureLabel}` };
   }
 
   function formatField(value: number, kind: FieldKind): string {
@@ -117,6 +131,9 @@ export function createFormatter(t: TFunction, unitSystem: UnitSystem): Formatter
     formatLinearLength: (lengthFt) => formatRoundedUp(lengthFt, linearLength, 0),
     formatWeight: (weightLb) => formatRounded(weightLb, weight, 0),
     formatTons: (weightTons) => formatRounded(weightTons, tons, 1),
+    formatTemperature,
+    formatWindSpeed: (speedMph) => formatRounded(speedMph, windSpeed, 0),
+    formatEvaporationRate: (rate) => formatRounded(rate, evaporationRate, isMetric ? 1 : 2),
   };
 }
 
@@ -127,6 +144,8 @@ function getImperialUnits(t: TFunction): DisplayUnits {
     linearLength: { label: t('units.linearFeet'), factor: 1 },
     weight: { label: t('units.pounds'), factor: 1 },
     tons: { label: t('units.tons'), factor: 1 },
+    windSpeed: { label: t('units.milesPerHour'), factor: 1 },
+    evaporationRate: { label: t('units.poundsPerSquareFootHour'), factor: 1 },
   };
 }
 
@@ -137,7 +156,16 @@ function getMetricUnits(t: TFunction): DisplayUnits {
     linearLength: { label: t('units.meters'), factor: METERS_PER_FOOT },
     weight: { label: t('units.kilograms'), factor: KILOGRAMS_PER_POUND },
     tons: { label: t('units.tonnes'), factor: TONNES_PER_SHORT_TON },
+    windSpeed: { label: t('units.kilometersPerHour'), factor: KILOMETERS_PER_MILE },
+    evaporationRate: {
+      label: t('units.kilogramsPerSquareMeterHour'),
+      factor: KILOGRAMS_PER_POUND / SQUARE_METERS_PER_SQUARE_FOOT,
+    },
   };
+}
+
+function convertToCelsius(temperatureF: number): number {
+  return ((temperatureF - 32) * 5) / 9;
 }
 
 function formatCount(count: number): string {

@@ -2,8 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectJobRisk } from '../../../state/forecast/forecastSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasWriteFailed } from '../../../state/persistence/persistenceSlice';
+import { RiskBadge } from '../../shared/RiskBadge';
+import { useCurrentTimeMs } from '../../shared/useCurrentTimeMs';
 import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
@@ -13,6 +16,10 @@ import type { JobListItem } from './jobListItems';
 export function JobMarks({ item }: { item: JobListItem }): ReactElement {
   const { t } = useTranslation();
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+  const nowMs = useCurrentTimeMs();
+  const rating = useAppSelector((state) =>
+    item.syncStatus === 'needsUpdate' ? undefined : selectJobRisk(state, item.job, nowMs)?.rating,
+  );
 
   function renderSyncMark(): ReactElement | null {
     switch (item.syncStatus) {
@@ -44,6 +51,7 @@ export function JobMarks({ item }: { item: JobListItem }): ReactElement {
 
   return (
     <Row isWrapping gap={4} style={{ marginTop: 3, maxWidth: '100%' }}>
+      {rating && <RiskBadge rating={rating} />}
       <UnfinishedBadges jobId={item.job.id} />
       {renderSyncMark()}
     </Row>

@@ -43,11 +43,12 @@ export function JobRow({ item }: { item: JobListItem }): ReactElement {
   const contents = firstElement
     ? t('jobs.elementCount', { count: job.elements.length })
     : t('jobs.noYards');
+  const details = [job.customerName, job.placeLabel].filter(Boolean);
 
   return (
     <TakeoffRow
       title={job.name}
-      subtitle={[date, job.customerName || contents].join(' · ')}
+      subtitle={[date, ...(details.length > 0 ? details : [contents])].join(' · ')}
       thumbnail={
         firstElement ? (
           <ElementThumbnail element={firstElement} size={ROW_THUMBNAIL_SIZE} />

@@ -1,7 +1,9 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import type { ComponentType } from 'react';
 import type { PaidFeature } from '../../navigation/routes';
 import type { IconGlyph } from '../../ui/Icon';
+import { ForecastIllustration } from './ForecastIllustration';
 import { SavedJobsIllustration } from './SavedJobsIllustration';
 
 interface PaidFeatureEntry {
@@ -13,6 +15,7 @@ interface PaidFeatureEntry {
 /** In display order. A feature's text is under `paywall.features.<feature>`. */
 export const PAID_FEATURES: Record<PaidFeature, PaidFeatureEntry> = {
   savedJobs: { icon: CloudCheck, Illustration: SavedJobsIllustration },
+  forecast: { icon: CloudSun, Illustration: ForecastIllustration },
 };
 
 export function listPaidFeatures(firstFeature: PaidFeature): PaidFeature[] {

@@ -11,7 +11,7 @@ import { Screen, ScreenContent, ScreenFooter } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Column } from '../../ui/Stack';
 import { StatusView } from '../../ui/StatusView';
-import { EditActions } from './EditActions';
+import { ResultsActions } from './ResultsActions';
 import { TakeoffCards } from './TakeoffCards';
 import { UnfinishedNotices } from './UnfinishedNotices';
 
@@ -45,18 +45,18 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
               </Column>
             )}
           </ScreenContent>
-          <ScreenFooter>
-            {job.elements.length > 0 ? (
-              <EditActions job={job} onEditJob={openJobEditor} />
-            ) : (
+          {job.elements.length > 0 ? (
+            <ResultsActions job={job} onEditJob={openJobEditor} />
+          ) : (
+            <ScreenFooter>
               <Button
                 variant="primary"
                 icon={Plus}
                 label={t('results.empty.action')}
                 onPress={openJobEditor}
               />
-            )}
-          </ScreenFooter>
+            </ScreenFooter>
+          )}
         </>
       )}
     </Screen>

@@ -7,7 +7,14 @@ export const paywall = {
       title: 'Saved jobs, on any phone',
       description: 'Save as many as you bid, even with no signal. They back up when it returns.',
     },
+    forecast: {
+      headline: 'Pick the right day',
+      pitch: 'See the freeze before you book the truck.',
+      title: '16 days of pour weather',
+      description: 'The best day, hour-by-hour charts, a start time and the protection to bring.',
+    },
   },
+  sampleDays: { rain: 'Mon', wind: 'Tue', best: 'Wed', cool: 'Thu', cold: 'Fri' },
   sampleJobs: { foundation: 'Alder St. ranch', slab: 'Patio', steps: 'Stoop' },
   timeline: {
     start: { title: 'Today', description: 'All of Pro, free. No card needed.' },

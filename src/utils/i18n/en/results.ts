@@ -3,7 +3,8 @@ export const results = {
   disclaimer: 'Estimate only. Verify quantities before ordering.',
   changeSize: 'Change size',
   addMore: 'Add more',
-  editJob: 'Edit job or add more',
+  editJob: 'Edit job',
+  weather: 'Weather',
   labeledValue: '{{label}}: {{value}}',
   empty: {
     title: 'Nothing to order yet',

@@ -10,4 +10,10 @@ export const units = {
   kilograms: 'kg',
   tons: 'tons',
   tonnes: 't',
+  fahrenheit: '°F',
+  celsius: '°C',
+  milesPerHour: 'mph',
+  kilometersPerHour: 'km/h',
+  poundsPerSquareFootHour: 'lb/ft²/h',
+  kilogramsPerSquareMeterHour: 'kg/m²/h',
 } as const;

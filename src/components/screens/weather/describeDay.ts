@@ -1,0 +1,84 @@
+import type { i18n as I18n, TFunction } from 'i18next';
+import type {
+  ForecastDay,
+  Job,
+  ReasonCode,
+  RiskReason,
+} from '../../../utils/api/generated/types.gen';
+import type { Formatter, Quantity } from '../../../utils/i18n/createFormatter';
+import { getPourName } from '../../../utils/job/pours';
+import { formatClockTime, formatShortDate } from './formatForecastTime';
+import type { Metric } from './hourlyBars';
+
+const REASON_METRICS: Record<ReasonCode, Metric> = {
+  cold: 'tempF',
+  heat: 'tempF',
+  rain: 'precipPct',
+  wind: 'windMph',
+  missingLowTemperature: 'tempF',
+  missingHighTemperature: 'tempF',
+  missingPrecipitation: 'precipPct',
+  missingWind: 'windMph',
+};
+
+export function formatMetric(
+  value: number,
+  metric: Metric,
+  formatter: Formatter,
+): Omit<Quantity, 'unit'> {
+  switch (metric) {
+    case 'tempF':
+      return formatter.formatTemperature(value);
+    case 'precipPct':
+      return { value: formatter.formatCount(value), text: formatter.formatPercent(value) };
+    case 'windMph':
+      return formatter.formatWindSpeed(value);
+    case 'evaporationRate':
+      return formatter.formatEvaporationRate(value);
+  }
+}
+
+/** Returns the metric of the day's worst measured reason, or temperature if it has none. */
+export function getLeadingMetric({ reasons, rating }: ForecastDay): Metric {
+  const reason = reasons.find(({ level, value }) => level === rating && value !== null);
+  return reason ? REASON_METRICS[reason.code] : 'tempF';
+}
+
+function formatReasonValue({ code, value }: RiskReason, formatter: Formatter): string {
+  return value === null ? '' : formatMetric(value, REASON_METRICS[code], formatter).text;
+}
+
+export function describeReason(reason: RiskReason, t: TFunction, formatter: Formatter): string {
+  return t(`weather.reasons.${reason.code}.sentence`, {
+    value: formatReasonValue(reason, formatter),
+  });
+}
+
+/** "Start 7:00 AM · 70% rain · Tenting". */
+export function describeDayPlan(
+  day: ForecastDay,
+  { t, language }: I18n,
+  formatter: Formatter,
+): string {
+  const reasons = day.reasons.map((reason) =>
+    t(`weather.reasons.${reason.code}.brief`, { value: formatReasonValue(reason, formatter) }),
+  );
+  const advisories = day.advisories.map(({ code, value, date }) =>
+    code === 'coldAhead'
+      ? t('weather.advisories.coldAheadBrief', {
+          value: formatter.formatTemperature(value).text,
+          date: formatShortDate(date, language),
+        })
+      : t('weather.advisories.evaporationBrief'),
+  );
+  const addOns = day.addOns.map((addOn) => t(`weather.addOns.${addOn}`)).join(', ');
+  const start = t('weather.start', { time: formatClockTime(day.startTime, language) });
+  const details = [...reasons, ...advisories, addOns].filter(Boolean);
+  return [start, ...(details.length > 0 ? details : [t('weather.noAddOns')])].join(' · ');
+}
+
+export function listPourNamesOnDate(job: Job, date: string, t: TFunction): string[] {
+  return job.pours
+    .filter((pour) => pour.date === date)
+    .map(({ pourNumber }) => getPourName(job, pourNumber, t));
+}
