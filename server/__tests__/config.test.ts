@@ -7,6 +7,7 @@ const REQUIRED_VARIABLES = {
   SESSION_SECRET: 's'.repeat(32),
   GOOGLE_ID_HMAC_SECRET: 'h'.repeat(32),
   GOOGLE_CLIENT_IDS: 'web-client, second-client',
+  OPEN_METEO_API_KEY: 'weather-key',
 };
 
 it('has a default for each optional variable', () => {
@@ -19,9 +20,13 @@ it('has a default for each optional variable', () => {
     googleIdHmacSecret: REQUIRED_VARIABLES.GOOGLE_ID_HMAC_SECRET,
     googleClientIds: ['web-client', 'second-client'],
     googleKeySetUrl: 'https://www.googleapis.com/oauth2/v3/certs',
+    openMeteoApiKey: 'weather-key',
+    openMeteoUrl: 'https://customer-api.open-meteo.com/v1/forecast',
+    usgsUrl: 'https://earthquake.usgs.gov/ws/building-codes/asce7-22/calculate',
     trustedProxyCount: 0,
     signInLimitPerMinute: 30,
     purchaseLimitPerMinute: 10,
+    providerLimitPerMinute: 30,
   });
 });
 

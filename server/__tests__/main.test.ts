@@ -27,6 +27,7 @@ async function startReleaseEntry() {
     SESSION_SECRET: 's'.repeat(32),
     GOOGLE_ID_HMAC_SECRET: 'h'.repeat(32),
     GOOGLE_CLIENT_IDS: GOOGLE_CLIENT_ID,
+    OPEN_METEO_API_KEY: 'weather-key',
     GOOGLE_KEY_SET_URL: await startGoogleKeyServer(),
   });
   const exit = once(serverProcess, 'exit');

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '../src/addDays.js';
 import type { Clock } from '../src/dependencies.js';
 import type { Providers } from '../src/providers/providers.js';
+import { createFakeWeatherProvider } from './createFakeWeatherProvider.js';
+import { loadFakeSite } from './fakeSites.js';
 
 const ID_TOKEN_PATTERN = /^dev:(\S{1,64}@\S{1,255})$/;
 const VALID_RECEIPT = 'dev:pro';
@@ -22,6 +24,10 @@ export function createFakeProviders(clock: Clock): Providers {
         const expiresAt = addDays(clock.getNow(), SUBSCRIPTION_DURATION_DAYS);
         return Promise.resolve(receipt === VALID_RECEIPT ? { id: randomUUID(), expiresAt } : null);
       },
+    },
+    weatherProvider: createFakeWeatherProvider(clock),
+    seismicProvider: {
+      fetchCategory: async (coordinates) => (await loadFakeSite(coordinates)).category,
     },
   };
 }

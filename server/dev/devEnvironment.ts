@@ -8,6 +8,8 @@ export const DEV_ENVIRONMENT = {
   SESSION_SECRET: 'development-only-session-token-secret',
   GOOGLE_ID_HMAC_SECRET: 'development-only-google-id-hmac-secret',
   GOOGLE_CLIENT_IDS: 'development-client-id',
-  // Parallel end-to-end tests all sign in from the loopback address.
+  OPEN_METEO_API_KEY: 'development-api-key',
+  // Parallel end-to-end tests all connect from the loopback address.
   SIGN_IN_LIMIT_PER_MINUTE: '10000',
+  PROVIDER_LIMIT_PER_MINUTE: '10000',
 };

@@ -2,6 +2,8 @@ import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/createLogger.js';
 import { createDependencies, systemClock } from '../src/dependencies.js';
 import { createGoogleTokenVerifier } from '../src/providers/createGoogleTokenVerifier.js';
+import { createOpenMeteoProvider } from '../src/providers/createOpenMeteoProvider.js';
+import { createUsgsProvider } from '../src/providers/createUsgsProvider.js';
 import { startServer } from '../src/startServer.js';
 import { waitForShutdownSignal } from '../src/waitForShutdownSignal.js';
 import { createDatabaseIfMissing } from './createDatabaseIfMissing.js';
@@ -22,6 +24,12 @@ try {
 const providers = createFakeProviders(systemClock);
 if (process.env.GOOGLE_CLIENT_IDS) {
   providers.googleTokenVerifier = createGoogleTokenVerifier(config);
+}
+if (process.env.OPEN_METEO_API_KEY) {
+  providers.weatherProvider = createOpenMeteoProvider(config);
+}
+if (process.env.USGS_URL) {
+  providers.seismicProvider = createUsgsProvider(config);
 }
 const logger = createLogger(config.logLevel);
 const dependencies = createDependencies({ config, logger, providers, clock: systemClock });

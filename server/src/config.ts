@@ -4,6 +4,7 @@ const MIN_SECRET_LENGTH = 32;
 
 const integerSchema = z.string().regex(/^\d+$/, 'expected an integer').transform(Number);
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const listSchema = z
   .string()
   .transform((list) => list.split(',').map((item) => item.trim()))
@@ -17,12 +18,16 @@ const environmentSchema = z.object({
   SESSION_SECRET: secretSchema,
   GOOGLE_ID_HMAC_SECRET: secretSchema,
   GOOGLE_CLIENT_IDS: listSchema,
-  GOOGLE_KEY_SET_URL: z
-    .url({ protocol: /^https?$/ })
-    .default('https://www.googleapis.com/oauth2/v3/certs'),
+  GOOGLE_KEY_SET_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
+  OPEN_METEO_API_KEY: z.string().min(1),
+  OPEN_METEO_URL: httpUrlSchema.default('https://customer-api.open-meteo.com/v1/forecast'),
+  USGS_URL: httpUrlSchema.default(
+    'https://earthquake.usgs.gov/ws/building-codes/asce7-22/calculate',
+  ),
   TRUSTED_PROXY_COUNT: integerSchema.default(0),
   SIGN_IN_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(30),
   PURCHASE_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(10),
+  PROVIDER_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(30),
 });
 
 export interface Config {
@@ -34,9 +39,13 @@ export interface Config {
   googleIdHmacSecret: string;
   googleClientIds: string[];
   googleKeySetUrl: string;
+  openMeteoApiKey: string;
+  openMeteoUrl: string;
+  usgsUrl: string;
   trustedProxyCount: number;
   signInLimitPerMinute: number;
   purchaseLimitPerMinute: number;
+  providerLimitPerMinute: number;
 }
 
 /** Throws an error that names each invalid variable but not its value, which may be a secret. */
@@ -57,8 +66,12 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     googleIdHmacSecret: result.data.GOOGLE_ID_HMAC_SECRET,
     googleClientIds: result.data.GOOGLE_CLIENT_IDS,
     googleKeySetUrl: result.data.GOOGLE_KEY_SET_URL,
+    openMeteoApiKey: result.data.OPEN_METEO_API_KEY,
+    openMeteoUrl: result.data.OPEN_METEO_URL,
+    usgsUrl: result.data.USGS_URL,
     trustedProxyCount: result.data.TRUSTED_PROXY_COUNT,
     signInLimitPerMinute: result.data.SIGN_IN_LIMIT_PER_MINUTE,
     purchaseLimitPerMinute: result.data.PURCHASE_LIMIT_PER_MINUTE,
+    providerLimitPerMinute: result.data.PROVIDER_LIMIT_PER_MINUTE,
   };
 }

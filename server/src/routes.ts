@@ -1,6 +1,9 @@
 import { accountRoutes } from './features/accounts/routes.js';
+import { getForecastRoute } from './features/forecast/routes.js';
 import { getHealthRoute } from './features/health/routes.js';
 import { jobRoutes } from './features/jobs/routes.js';
+import { placeRoutes } from './features/places/routes.js';
+import { getSeismicRoute } from './features/seismic/routes.js';
 import { sessionRoutes } from './features/sessions/routes.js';
 import { subscriptionRoutes } from './features/subscriptions/routes.js';
 import type { Route } from './http/defineRoute.js';
@@ -12,4 +15,7 @@ export const routes: readonly Route[] = [
   ...accountRoutes,
   ...subscriptionRoutes,
   ...jobRoutes,
+  getForecastRoute,
+  getSeismicRoute,
+  ...placeRoutes,
 ];

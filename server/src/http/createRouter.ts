@@ -3,11 +3,12 @@ import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import {
   createAuthenticator,
+  type Authentication,
   type Authenticator,
 } from '../features/sessions/createAuthenticator.js';
 import { requirePaidTier } from '../features/subscriptions/tier.js';
 import { ApiError } from './apiError.js';
-import type { RequestSchemas, Route } from './defineRoute.js';
+import type { Access, RequestSchemas, Route } from './defineRoute.js';
 import { handleError, handleUnknownRoute } from './errorHandlers.js';
 import { parseJsonBody } from './parseJsonBody.js';
 
@@ -37,6 +38,24 @@ function parseRequestPart<Output>(
   });
 }
 
+async function identifyCaller(
+  access: Access,
+  authorizationHeader: string | undefined,
+  authenticate: Authenticator,
+): Promise<Authentication | undefined> {
+  if (access === 'public') {
+    return undefined;
+  }
+  try {
+    return await authenticate(authorizationHeader);
+  } catch (error) {
+    if (access === 'optionalUser' && error instanceof ApiError) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
 function createRequestHandler(
   route: Route,
   authenticate: Authenticator,
@@ -44,8 +63,11 @@ function createRequestHandler(
 ): RequestHandler {
   const { params, query, body } = route.request;
   return async (request, response) => {
-    const authentication =
-      route.access === 'public' ? undefined : await authenticate(request.headers.authorization);
+    const authentication = await identifyCaller(
+      route.access,
+      request.headers.authorization,
+      authenticate,
+    );
     if (authentication && route.access === 'paid') {
       requirePaidTier(authentication.user, dependencies.clock.getNow());
     }

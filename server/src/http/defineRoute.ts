@@ -2,8 +2,11 @@ import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { Authentication } from '../features/sessions/createAuthenticator.js';
 
-/** `user` requires a session token. `paid` also requires a trial or subscription in effect. */
-export type Access = 'public' | 'user' | 'paid';
+/**
+ * `optionalUser` identifies the caller if the session token is valid, and rejects nobody.
+ * `user` requires a session token. `paid` also requires a trial or subscription in effect.
+ */
+export type Access = 'public' | 'optionalUser' | 'user' | 'paid';
 
 export interface RequestSchemas {
   params?: z.ZodObject;
@@ -17,7 +20,9 @@ type ParsedRequest<Schemas> = { [Part in keyof Schemas]: z.output<Schemas[Part]>
 /** What the handler knows about the sender at each access level. */
 type Caller<RouteAccess extends Access> = { ipAddress: string } & (RouteAccess extends 'public'
   ? unknown
-  : Authentication);
+  : RouteAccess extends 'optionalUser'
+    ? Partial<Authentication>
+    : Authentication);
 
 export interface Route<
   RouteAccess extends Access = Access,

@@ -11,11 +11,22 @@ const AUTHENTICATION_ERROR =
 
 const ERRORS_BY_ACCESS: Record<Access, Route['errors']> = {
   public: {},
+  optionalUser: {},
   user: { 401: AUTHENTICATION_ERROR },
   paid: {
     401: AUTHENTICATION_ERROR,
     403: 'subscription_required: no trial or subscription is in effect.',
   },
+};
+
+const TOKEN_REQUIREMENT = { [SECURITY_SCHEME_NAME]: [] };
+
+/** In OpenAPI, an empty requirement makes the others optional. */
+const SECURITY_BY_ACCESS: Record<Access, RouteConfig['security']> = {
+  public: [],
+  optionalUser: [{}, TOKEN_REQUIREMENT],
+  user: [TOKEN_REQUIREMENT],
+  paid: [TOKEN_REQUIREMENT],
 };
 
 function describeJsonContent(schema: z.ZodType): ZodContentObject {
@@ -41,7 +52,7 @@ export function describeRoute(route: Route): RouteConfig {
     operationId: route.operationId,
     method: route.method,
     path: route.path,
-    security: route.access === 'public' ? [] : [{ [SECURITY_SCHEME_NAME]: [] }],
+    security: SECURITY_BY_ACCESS[route.access],
     request: {
       params,
       query,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../../database/createTextSchema.js';
+import { seismicCategorySchema } from '../../seismic/schemas.js';
 import { elementSchema } from './element.js';
 import {
   lapInSchema,
@@ -46,7 +47,7 @@ export const jobSchema = z
     lat: z.number().min(-90).max(90).nullable(),
     lon: z.number().min(-180).max(180).nullable(),
     placeLabel: createTextSchema(200),
-    seismicCategory: z.enum(['A', 'B', 'C', 'D', 'E', 'F']).nullable(),
+    seismicCategory: seismicCategorySchema.nullable(),
     strengthNote: createTextSchema(200),
     wastePct: wastePctSchema,
     truckCapacityYd: truckCapacityYdSchema,
