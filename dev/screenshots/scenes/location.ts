@@ -70,6 +70,13 @@ export async function showSite(page: Page): Promise<void> {
   await page.getByLabel(/^Seismic design category [A-F]$/).waitFor();
 }
 
+export async function showSeismicPending(page: Page): Promise<void> {
+  await page.route('**/seismic?*', () => undefined);
+  await openNewJobLocation(page);
+  await choosePlace(page, 'boise', 'Boise, ID');
+  await page.getByText('Looking it up…').waitFor();
+}
+
 export async function showOfflineSite(page: Page): Promise<void> {
   await setOffline(page, true);
   await openNewJobLocation(page);

@@ -6,6 +6,7 @@ import { selectSeismicCategory } from '../../../state/forecast/forecastSelectors
 import { useAppSelector } from '../../../state/hooks';
 import type { Job, Place } from '../../../utils/api/generated/types.gen';
 import { formatCoordinates, getPlaceName } from '../../../utils/location/coordinates';
+import { getSiteKey } from '../../../utils/weather/coordinates';
 import { useServices } from '../../shared/ServicesContext';
 import { useSeismicLookup } from '../../shared/useSeismicLookup';
 import { Badge } from '../../ui/Badge';
@@ -18,6 +19,9 @@ export function SiteCard({ job, place }: { job: Job; place: Place }): ReactEleme
   const { t } = useTranslation();
   const { SiteMap } = useServices();
   const category = useAppSelector((state) => selectSeismicCategory(state, job));
+  const isLookupPending = useAppSelector((state) =>
+    state.forecastStatus.pendingSeismicSiteKeys.includes(getSiteKey(place)),
+  );
   useSeismicLookup(job);
 
   return (
@@ -45,7 +49,11 @@ export function SiteCard({ job, place }: { job: Job; place: Place }): ReactEleme
           )
         }
       >
-        {!category && <Badge label={t('location.seismic.unknown')} />}
+        {!category && (
+          <Badge
+            label={t(isLookupPending ? 'location.seismic.pending' : 'location.seismic.unknown')}
+          />
+        )}
       </ListRow>
     </Card>
   );

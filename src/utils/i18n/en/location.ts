@@ -2,9 +2,9 @@ export const location = {
   title: 'Location',
   notSet: 'Not set',
   query: 'Town, ZIP or coordinates',
-  queryExample: 'Boise, ID or 43.6, -116.2',
+  queryExample: 'Example: 43.6, -116.2',
   emptyTitle: 'Where is the job?',
-  emptyMessage: 'Set the site to see its pour weather and seismic category.',
+  emptyMessage: 'Set the site to get its pour weather and its seismic design category.',
   useCurrentPosition: 'Use current position',
   locating: 'Finding the site…',
   useCoordinates: 'Use these coordinates',
@@ -28,6 +28,7 @@ export const location = {
   seismic: {
     title: 'Seismic design category',
     category: 'Seismic design category {{category}}',
+    pending: 'Looking it up…',
     unknown: 'Not available',
     standard: 'ASCE 7-22, risk category II, default site class',
     credit:
