@@ -1,4 +1,4 @@
-import { createUniqueEmail, setNextSignInEmail, setOffline, signIn } from './support/account';
+import { setOffline } from './support/account';
 import { tapButton } from './support/actions';
 import { seedRanch } from './support/pours';
 import { getJobRow } from './support/savedJobs';
@@ -10,6 +10,7 @@ import {
   getDayRow,
   openWeather,
   stubForecast,
+  unlockForecast,
 } from './support/weather';
 
 test.beforeEach(async ({ page }) => {
@@ -27,10 +28,8 @@ test('a free user sees the rating and reason of today only', async ({ page }) =>
 });
 
 test('a trial started from the locked days shows them', async ({ page }) => {
-  await setNextSignInEmail(page, createUniqueEmail());
   await openWeather(page);
-  await tapButton(page, 'Unlock 16 days');
-  await tapButton(page, 'Continue with Google');
+  await unlockForecast(page);
 
   await expect(getDayRow(page, 'Thu, Oct 7')).toHaveAccessibleName(/Low risk, Best day/);
 });
@@ -71,10 +70,9 @@ test('the Jobs list shows the place and the cached rating', async ({ page }) => 
 });
 
 test.describe('a subscriber', () => {
-  test.beforeEach(({ page }) => signIn(page, { state: 'pro' }));
-
   test('switches the hourly chart of a day', async ({ page }) => {
     await openWeather(page);
+    await unlockForecast(page);
     await getDayRow(page, 'Thu, Oct 7').tap();
     await page.getByRole('radio', { name: 'Drying' }).tap();
 
@@ -85,6 +83,7 @@ test.describe('a subscriber', () => {
 
   test('sets the date of the only pour with one tap', async ({ page }) => {
     await openWeather(page);
+    await unlockForecast(page);
     await getDayRow(page, 'Thu, Oct 7').tap();
     await tapButton(page, 'Pour this day');
     await tapButton(page, 'Done');
@@ -95,6 +94,7 @@ test.describe('a subscriber', () => {
   test('is asked which of several pours takes the date', async ({ page }) => {
     await seedRanch(page, 'Results', { ...BOISE, pours: [] });
     await tapButton(page, 'Weather');
+    await unlockForecast(page);
     await getDayRow(page, 'Thu, Oct 7').tap();
     await tapButton(page, 'Pour this day');
     await tapButton(page, 'Pour 2, No date yet');

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Forecast, ForecastDay } from '../../../src/utils/api/generated/types.gen';
 import { addDays } from '../../../src/utils/i18n/calendarDate';
+import { createUniqueEmail, setNextSignInEmail } from './account';
 import { tapButton } from './actions';
 import { createSlab, seedResults } from './results';
 import { getApiUrl } from './test';
@@ -99,6 +100,14 @@ export async function failForecast(page: Page): Promise<void> {
 export async function openWeather(page: Page, site: Partial<typeof BOISE> = BOISE): Promise<void> {
   await seedResults(page, { ...site, elements: [createSlab('Driveway', 30, 20)] });
   await tapButton(page, 'Weather');
+}
+
+/** Starts a trial from the locked days of the Weather screen, and waits for all 16. */
+export async function unlockForecast(page: Page): Promise<void> {
+  await setNextSignInEmail(page, createUniqueEmail());
+  await tapButton(page, 'Unlock 16 days');
+  await tapButton(page, 'Continue with Google');
+  await page.getByText('Next 15 days').waitFor();
 }
 
 /** Advances the clock by `hourCount` hours and one minute. Requires `page.clock.install()`. */

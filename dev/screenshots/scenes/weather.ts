@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { setOffline, signIn } from '../../../__tests__/e2e/support/account';
+import { setOffline } from '../../../__tests__/e2e/support/account';
 import { tapButton } from '../../../__tests__/e2e/support/actions';
 import { seedRanch } from '../../../__tests__/e2e/support/pours';
 import {
@@ -10,6 +10,7 @@ import {
   isForecastUrl,
   openWeather,
   stubForecast,
+  unlockForecast,
 } from '../../../__tests__/e2e/support/weather';
 
 export async function showFree(page: Page): Promise<void> {
@@ -30,14 +31,20 @@ export async function showRatingInJobs(page: Page): Promise<void> {
 }
 
 export async function showPaid(page: Page): Promise<void> {
-  await signIn(page, { state: 'pro' });
   await showFree(page);
+  await unlockForecast(page);
 }
 
 export async function showMetric(page: Page): Promise<void> {
+  await showPaid(page);
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
   await page.getByRole('tab', { name: 'Settings' }).tap();
   await page.getByRole('radio', { name: 'Metric' }).tap();
-  await showPaid(page);
+  await page.getByRole('tab', { name: 'Jobs' }).tap();
+  await tapButton(page, /^Alder St. ranch/);
+  await tapButton(page, 'Results');
+  await tapButton(page, 'Weather');
 }
 
 export async function showDayWithGaps(page: Page): Promise<void> {
@@ -47,10 +54,10 @@ export async function showDayWithGaps(page: Page): Promise<void> {
 }
 
 export async function showPourChoice(page: Page): Promise<void> {
-  await signIn(page, { state: 'pro' });
   await stubForecast(page);
   await seedRanch(page, 'Results', BOISE);
   await tapButton(page, 'Weather');
+  await unlockForecast(page);
   await getDayRow(page, 'Thu, Oct 7').tap();
   await tapButton(page, 'Pour this day');
 }

@@ -46,9 +46,10 @@ export function DayRow({ job, day, rangeF, isBest, onPress }: DayRowProps): Reac
   const textScale = useTextScale();
   const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   const { date, tMinF, tMaxF, rating } = day;
-  const [low, high] = [tMinF, tMaxF].map((valueF) =>
-    valueF === null ? t('weather.noValue') : `${formatter.formatTemperature(valueF).value}°`,
-  );
+  const formatDegrees = (valueF: number | null): string =>
+    valueF === null ? t('weather.noValue') : `${formatter.formatTemperature(valueF).value}°`;
+  const low = formatDegrees(tMinF);
+  const high = formatDegrees(tMaxF);
   const plan = describeDayPlan(day, i18n, formatter);
   const label = [
     formatCalendarDate(date, i18n.language),

@@ -6,13 +6,15 @@ import type { ForecastDay } from '../../../utils/api/generated/types.gen';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useScaledWindowWidth } from '../../ui/useTextScale';
 import { formatMetric } from './describeDay';
 import { formatClockTime, parseClockHours } from './formatForecastTime';
 import { findRange, HOURS_PER_DAY, listHourlyBars, type Metric } from './hourlyBars';
 
 const PLOT_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
-const HOURS_PER_LABEL = 3;
+/** Below this scaled width, eight axis labels would touch. */
+const COMPACT_WINDOW_WIDTH = 310;
 
 interface HourlyChartProps {
   day: ForecastDay;
@@ -24,6 +26,7 @@ export function HourlyChart({ day, metric }: HourlyChartProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors, scheme } = useTheme();
   const formatter = useFormatter();
+  const hoursPerLabel = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH ? 4 : 3;
   const bars = listHourlyBars(day.hours, metric);
   const range = findRange(bars.map(({ value }) => value));
   const name = t(`weather.metrics.${metric}.name`);
@@ -83,7 +86,7 @@ export function HourlyChart({ day, metric }: HourlyChartProps): ReactElement {
       </View>
       <Row>
         {bars
-          .filter(({ hour }) => hour % HOURS_PER_LABEL === 0)
+          .filter(({ hour }) => hour % hoursPerLabel === 0)
           .map(({ hour, value }) => (
             <Column key={hour} flex={1}>
               <Text variant="label" numberOfLines={1} style={{ letterSpacing: 0 }}>
