@@ -27,6 +27,7 @@ it('has a default for each optional variable', () => {
     signInLimitPerMinute: 30,
     purchaseLimitPerMinute: 10,
     providerLimitPerMinute: 30,
+    placeLimitPerMinute: 240,
   });
 });
 

@@ -12,4 +12,5 @@ export const DEV_ENVIRONMENT = {
   // Parallel end-to-end tests all connect from the loopback address.
   SIGN_IN_LIMIT_PER_MINUTE: '10000',
   PROVIDER_LIMIT_PER_MINUTE: '10000',
+  PLACE_LIMIT_PER_MINUTE: '10000',
 };

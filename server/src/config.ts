@@ -28,6 +28,8 @@ const environmentSchema = z.object({
   SIGN_IN_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(30),
   PURCHASE_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(10),
   PROVIDER_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(30),
+  // The app searches while the user types, and a crew can share one IP address.
+  PLACE_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(240),
 });
 
 export interface Config {
@@ -46,6 +48,7 @@ export interface Config {
   signInLimitPerMinute: number;
   purchaseLimitPerMinute: number;
   providerLimitPerMinute: number;
+  placeLimitPerMinute: number;
 }
 
 /** Throws an error that names each invalid variable but not its value, which may be a secret. */
@@ -73,5 +76,6 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     signInLimitPerMinute: result.data.SIGN_IN_LIMIT_PER_MINUTE,
     purchaseLimitPerMinute: result.data.PURCHASE_LIMIT_PER_MINUTE,
     providerLimitPerMinute: result.data.PROVIDER_LIMIT_PER_MINUTE,
+    placeLimitPerMinute: result.data.PLACE_LIMIT_PER_MINUTE,
   };
 }

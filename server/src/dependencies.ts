@@ -29,7 +29,7 @@ export interface Dependencies extends Environment {
   database: Database;
   tokenSigner: TokenSigner;
   caches: { forecast: ProviderCache<AssessedForecast>; seismic: ProviderCache<Seismic> };
-  rateLimiters: { signIn: RateLimiter; purchase: RateLimiter };
+  rateLimiters: { signIn: RateLimiter; purchase: RateLimiter; places: RateLimiter };
 }
 
 /** The pool connects on first use. The caller ends it, usually through `startServer`. */
@@ -49,6 +49,7 @@ export function createDependencies(environment: Environment): Dependencies {
     rateLimiters: {
       signIn: createRateLimiter(database, 'signIn', config.signInLimitPerMinute),
       purchase: createRateLimiter(database, 'purchase', config.purchaseLimitPerMinute),
+      places: createRateLimiter(database, 'places', config.placeLimitPerMinute),
     },
   };
 }

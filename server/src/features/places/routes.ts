@@ -1,7 +1,6 @@
 import { coordinatesQuerySchema } from '../../http/coordinatesQuerySchema.js';
 import { defineRoute, type Route } from '../../http/defineRoute.js';
 import { findNearestPlace } from './findNearestPlace.js';
-import { getPlaceRateLimiter } from './getPlaceRateLimiter.js';
 import { nearestPlaceSchema, placeListSchema, placeSearchQuerySchema } from './schemas.js';
 import { searchPlaces } from './searchPlaces.js';
 
@@ -19,8 +18,8 @@ const searchPlacesRoute = defineRoute({
     schema: placeListSchema,
   },
   errors: { 429: RATE_LIMIT_ERROR },
-  async handleRequest({ query, ipAddress }, { database }) {
-    await getPlaceRateLimiter(database).countRequest(ipAddress);
+  async handleRequest({ query, ipAddress }, { rateLimiters }) {
+    await rateLimiters.places.countRequest(ipAddress);
     return { places: searchPlaces(query.query) };
   },
 });
@@ -37,8 +36,8 @@ const getNearestPlaceRoute = defineRoute({
     schema: nearestPlaceSchema,
   },
   errors: { 429: RATE_LIMIT_ERROR },
-  async handleRequest({ query, ipAddress }, { database }) {
-    await getPlaceRateLimiter(database).countRequest(ipAddress);
+  async handleRequest({ query, ipAddress }, { rateLimiters }) {
+    await rateLimiters.places.countRequest(ipAddress);
     return { place: findNearestPlace(query.lat, query.lon) };
   },
 });
