@@ -5,6 +5,7 @@ import { ServicesContext } from '../../../src/components/shared/ServicesContext'
 import { useForecast } from '../../../src/components/shared/useForecast';
 import { useSeismicLookup } from '../../../src/components/shared/useSeismicLookup';
 import { selectSeismicCategory } from '../../../src/state/forecast/forecastSelectors';
+import { fetchForecast } from '../../../src/state/forecast/forecastThunks';
 import { networkChanged } from '../../../src/state/session/sessionSlice';
 import { BOISE_SITE, getJob, startBoiseJob } from '../../state/forecast/forecastFixtures';
 import { ANA_EMAIL, createTestPhone } from '../../state/session/createTestPhone';
@@ -33,6 +34,23 @@ describe('useForecast', () => {
     await waitFor(() => expect(result.current).toHaveProperty('days.length', 1));
     await act(() => phone.signInAs(ANA_EMAIL, 'trial'));
     await waitFor(() => expect(result.current).toHaveProperty('days.length', 16));
+  });
+
+  it('reports no add-on data for a free reply that outlives an upgrade', async () => {
+    const phone = createTestPhone();
+    await phone.store.dispatch(fetchForecast(BOISE_SITE));
+    await phone.signInAs(ANA_EMAIL, 'trial');
+    setOnline(phone, false);
+    const result = renderOnPhone(phone, () => useForecast(BOISE_SITE));
+    await act(waitForWrites);
+    expect(result.current).toHaveProperty('hasAddOns', false);
+  });
+
+  it('reports add-on data for a paid reply', async () => {
+    const phone = createTestPhone();
+    await phone.signInAs(ANA_EMAIL, 'trial');
+    const result = renderOnPhone(phone, () => useForecast(BOISE_SITE));
+    await waitFor(() => expect(result.current).toHaveProperty('hasAddOns', true));
   });
 
   it('fetches when the network returns', async () => {

@@ -26,5 +26,5 @@ test('a location from manual search enables weather', async ({ page }) => {
 
   await tapButton(page, /^Boise, ID, Pour risk today, (Low|Moderate|High)$/);
 
-  await expect(page.getByText(/Open-Meteo/)).toBeVisible();
+  await expect(page.getByRole('link', { name: /Open-Meteo/ })).toBeVisible();
 });

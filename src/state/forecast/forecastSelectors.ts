@@ -11,6 +11,8 @@ export interface VisibleForecast {
   days: ForecastDay[];
   /** The date of one of `days`. Null unless the user is paid. */
   bestDate: string | null;
+  /** False for a free user, and for a reply cached before an upgrade, whose `addOns` are empty. */
+  hasAddOns: boolean;
   fetchedAtMs: number;
 }
 
@@ -48,6 +50,7 @@ export const selectVisibleForecast = createSelector(
     return {
       days,
       bestDate: isBestDayVisible ? forecast.bestDate : null,
+      hasAddOns: isPaid && forecast.isComplete,
       fetchedAtMs: Date.parse(forecast.fetchedAt),
     };
   },

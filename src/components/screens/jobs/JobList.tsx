@@ -13,6 +13,7 @@ import { useRequirePaid } from '../../shared/useRequirePaid';
 import { Column } from '../../ui/Stack';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { JobListCell } from './JobListCell';
+import { JobListCredit } from './JobListCredit';
 import type { JobListItem } from './jobListItems';
 import { JobMenu } from './JobMenu';
 
@@ -84,6 +85,7 @@ export function JobList({
         ListFooterComponent={
           <Column gap={10} style={{ paddingTop: items.length > 0 ? 10 : 0 }}>
             {children}
+            <JobListCredit items={items} />
           </Column>
         }
         refreshControl={isSignedIn ? refreshControl : undefined}

@@ -7,10 +7,11 @@ import Tent from 'lucide-react-native/icons/tent';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AddOn } from '../../../utils/api/generated/types.gen';
+import type { AddOn, ForecastDay } from '../../../utils/api/generated/types.gen';
 import { Badge } from '../../ui/Badge';
 import type { IconGlyph } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
+import { needsNoProtection } from './describeDay';
 
 const ADD_ON_ICONS: Record<AddOn, IconGlyph> = {
   blankets: Layers,
@@ -21,12 +22,12 @@ const ADD_ON_ICONS: Record<AddOn, IconGlyph> = {
   tenting: Tent,
 };
 
-export function AddOnBadges({ addOns }: { addOns: readonly AddOn[] }): ReactElement {
+export function AddOnBadges({ day }: { day: ForecastDay }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row isWrapping gap={6}>
-      {addOns.length === 0 && <Badge icon={ShieldCheck} label={t('weather.noAddOns')} />}
-      {addOns.map((addOn) => (
+      {needsNoProtection(day) && <Badge icon={ShieldCheck} label={t('weather.noAddOns')} />}
+      {day.addOns.map((addOn) => (
         <Badge key={addOn} icon={ADD_ON_ICONS[addOn]} label={t(`weather.addOns.${addOn}`)} />
       ))}
     </Row>

@@ -7,6 +7,7 @@ import { pourChanged } from '../../../state/jobs/jobsSlice';
 import type { ForecastDay, Job } from '../../../utils/api/generated/types.gen';
 import { formatCalendarDate } from '../../../utils/i18n/calendarDate';
 import { getPourDetails, getPourName, listUsedPourNumbers } from '../../../utils/job/pours';
+import { WeatherCredit } from '../../shared/WeatherCredit';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card, ListCard } from '../../ui/Card';
@@ -19,7 +20,6 @@ import { DayRisk } from './DayRisk';
 import { getLeadingMetric, listPourNamesOnDate } from './describeDay';
 import { HourlyChart } from './HourlyChart';
 import { METRICS } from './hourlyBars';
-import { WeatherCredit } from './WeatherCredit';
 
 /** The pour of a job without elements. */
 const FIRST_POUR_NUMBER = 1;
@@ -85,7 +85,7 @@ export function DaySheet({ job, day, onClose }: DaySheetProps): ReactElement {
       />
       <Card style={{ padding: 14, gap: 12 }}>
         <HourlyChart day={day} metric={metric} />
-        <AddOnBadges addOns={day.addOns} />
+        <AddOnBadges day={day} />
       </Card>
       {scheduledNames.length > 0 && (
         <Banner

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsPaid } from '../../../state/session/sessionSelectors';
 import type { ForecastDay, Job } from '../../../utils/api/generated/types.gen';
+import { WeatherCredit } from '../../shared/WeatherCredit';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { CardCell } from '../../ui/CardCell';
@@ -18,13 +19,13 @@ import { formatShortDate } from './formatForecastTime';
 import { findRange } from './hourlyBars';
 import { LockedDays } from './LockedDays';
 import { TodayCard } from './TodayCard';
-import { WeatherCredit } from './WeatherCredit';
 
 interface ForecastListProps {
   job: Job;
   today: ForecastDay;
   laterDays: ForecastDay[];
   bestDate: string | null;
+  hasAddOns: boolean;
   /** Rendered above today's card. */
   notice: ReactNode;
 }
@@ -34,6 +35,7 @@ export function ForecastList({
   today,
   laterDays,
   bestDate,
+  hasAddOns,
   notice,
 }: ForecastListProps): ReactElement {
   const { t, i18n } = useTranslation();
@@ -50,7 +52,7 @@ export function ForecastList({
         job={job}
         day={today}
         isBest={isPaid && today.date === bestDate}
-        onOpen={isPaid ? () => setOpenDate(today.date) : undefined}
+        onOpen={hasAddOns ? () => setOpenDate(today.date) : undefined}
       />
       {!isPaid && <LockedDays todayDate={today.date} />}
       {laterDays.length > 0 && (
@@ -99,7 +101,9 @@ export function ForecastList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottom }}
       />
-      {openDay && isPaid && <DaySheet job={job} day={openDay} onClose={() => setOpenDate(null)} />}
+      {openDay && hasAddOns && (
+        <DaySheet job={job} day={openDay} onClose={() => setOpenDate(null)} />
+      )}
     </>
   );
 }

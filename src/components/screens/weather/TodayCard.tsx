@@ -48,7 +48,7 @@ interface TodayCardProps {
   job: Job;
   day: ForecastDay;
   isBest: boolean;
-  /** Absent for a free user, who gets the day's figures instead of the chart. */
+  /** Absent without the paid content; the day's figures then replace the chart. */
   onOpen?: () => void;
 }
 
@@ -66,7 +66,7 @@ export function TodayCard({ job, day, isBest, onOpen }: TodayCardProps): ReactEl
         {onOpen && (
           <>
             <HourlyChart day={day} metric={getLeadingMetric(day)} />
-            <AddOnBadges addOns={day.addOns} />
+            <AddOnBadges day={day} />
           </>
         )}
         <DayMarks job={job} date={day.date} isBest={isBest} />

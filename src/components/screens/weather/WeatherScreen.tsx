@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../state/hooks';
 import { selectJob } from '../../../state/jobs/jobSelectors';
 import type { Job } from '../../../utils/api/generated/types.gen';
+import { getJobPlace, getPlaceName } from '../../../utils/location/coordinates';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useForecast } from '../../shared/useForecast';
 import { useRequireEditable } from '../../shared/useRequireEditable';
@@ -39,6 +40,7 @@ function JobWeather({
   const { t } = useTranslation();
   const forecast = useForecast(job);
   const requireEditable = useRequireEditable(job.id);
+  const place = getJobPlace(job);
 
   function openLocation(): void {
     requireEditable(() => navigation.navigate('Location', { jobId: job.id }));
@@ -69,7 +71,7 @@ function JobWeather({
       );
     }
 
-    const { days, bestDate, isRefreshing, refreshFailure, retry } = forecast;
+    const { days, bestDate, hasAddOns, isRefreshing, refreshFailure, retry } = forecast;
     const [today, ...laterDays] = days;
     if (!today && isRefreshing) return <ForecastSkeleton />;
     if (!today) {
@@ -102,6 +104,7 @@ function JobWeather({
         today={today}
         laterDays={laterDays}
         bestDate={bestDate}
+        hasAddOns={hasAddOns}
         notice={notice}
       />
     );
@@ -109,7 +112,10 @@ function JobWeather({
 
   return (
     <>
-      <ScreenHeader title={job.placeLabel || t('weather.title')} onBack={navigation.goBack}>
+      <ScreenHeader
+        title={place ? getPlaceName(place) : t('weather.title')}
+        onBack={navigation.goBack}
+      >
         {forecast.status === 'ready' && <ForecastAge fetchedAtMs={forecast.fetchedAtMs} />}
       </ScreenHeader>
       {renderContent()}

@@ -44,6 +44,11 @@ export function getLeadingMetric({ reasons, rating }: ForecastDay): Metric {
   return reason ? REASON_METRICS[reason.code] : 'tempF';
 }
 
+/** A missing input triggers no add-on, so empty `addOns` alone does not rule out protection. */
+export function needsNoProtection(day: Pick<ForecastDay, 'addOns' | 'reasons'>): boolean {
+  return day.addOns.length === 0 && day.reasons.every(({ value }) => value !== null);
+}
+
 function formatReasonValue({ code, value }: RiskReason, formatter: Formatter): string {
   return value === null ? '' : formatMetric(value, REASON_METRICS[code], formatter).text;
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useServices } from '../../shared/ServicesContext';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { useServices } from './ServicesContext';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const PROVIDER_URL = 'https://open-meteo.com/';
 
