@@ -1,0 +1,1 @@
+export const planSheet = {} as const;
