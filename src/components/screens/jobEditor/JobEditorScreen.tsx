@@ -14,6 +14,7 @@ import { ReadOnlyNotice } from '../../shared/ReadOnlyNotice';
 import { UndoSnackbar } from '../../shared/UndoSnackbar';
 import { useRequireEditable } from '../../shared/useRequireEditable';
 import { useStartElement } from '../../shared/useStartElement';
+import { WeatherCredit } from '../../shared/WeatherCredit';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenContent } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -84,6 +85,7 @@ export function JobEditorScreen({
             )}
           </>
         )}
+        {job.lat !== null && <WeatherCredit />}
       </ScreenContent>
       {limits.message && <LimitNotice message={limits.message} onDismiss={limits.clearMessage} />}
       <UndoSnackbar />

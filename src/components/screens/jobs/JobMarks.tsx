@@ -2,9 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { selectJobRisk } from '../../../state/forecast/forecastSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasWriteFailed } from '../../../state/persistence/persistenceSlice';
+import { formatCalendarDate } from '../../../utils/i18n/calendarDate';
 import { RiskBadge } from '../../shared/RiskBadge';
 import { useCurrentTimeMs } from '../../shared/useCurrentTimeMs';
 import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
@@ -14,11 +16,12 @@ import { Text } from '../../ui/Text';
 import type { JobListItem } from './jobListItems';
 
 export function JobMarks({ item }: { item: JobListItem }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
   const nowMs = useCurrentTimeMs();
-  const rating = useAppSelector((state) =>
-    item.syncStatus === 'needsUpdate' ? undefined : selectJobRisk(state, item.job, nowMs)?.rating,
+  const risk = useAppSelector(
+    (state) => (item.syncStatus === 'needsUpdate' ? null : selectJobRisk(state, item.job, nowMs)),
+    shallowEqual,
   );
 
   function renderSyncMark(): ReactElement | null {
@@ -51,7 +54,16 @@ export function JobMarks({ item }: { item: JobListItem }): ReactElement {
 
   return (
     <Row isWrapping gap={4} style={{ marginTop: 3, maxWidth: '100%' }}>
-      {rating && <RiskBadge rating={rating} />}
+      {risk && (
+        <Row gap={6}>
+          <RiskBadge rating={risk.rating} />
+          <Text variant="caption" color="textMuted">
+            {risk.isPourDate
+              ? formatCalendarDate(risk.date, i18n.language)
+              : t('weather.ratedToday')}
+          </Text>
+        </Row>
+      )}
       <UnfinishedBadges jobId={item.job.id} />
       {renderSyncMark()}
     </Row>

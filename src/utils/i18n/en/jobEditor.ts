@@ -2,7 +2,7 @@ export const jobEditor = {
   detailsHint: 'Name, customer, address, notes',
   location: {
     prompt: 'Set location',
-    promptHint: 'Needed for pour weather',
+    promptHint: 'Needed for the weather risk',
     riskToday: 'Pour risk today',
     riskOnDate: 'Pour risk {{date}}',
     loading: 'Checking the weather…',

@@ -99,5 +99,6 @@ export const weather = {
     message: 'Every day saved on this phone has passed. Get a signal to load a new one.',
   },
   disclaimer: 'Guidance only. Check conditions on site and ask your supplier before you pour.',
+  ratedToday: 'today',
   credit: 'Weather data by Open-Meteo.com',
 } as const;
