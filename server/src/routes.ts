@@ -1,4 +1,5 @@
 import { accountRoutes } from './features/accounts/routes.js';
+import { companyRoutes } from './features/company/routes.js';
 import { getForecastRoute } from './features/forecast/routes.js';
 import { getHealthRoute } from './features/health/routes.js';
 import { jobRoutes } from './features/jobs/routes.js';
@@ -15,6 +16,7 @@ export const routes: readonly Route[] = [
   ...accountRoutes,
   ...subscriptionRoutes,
   ...jobRoutes,
+  ...companyRoutes,
   getForecastRoute,
   getSeismicRoute,
   ...placeRoutes,
