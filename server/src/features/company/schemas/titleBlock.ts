@@ -9,9 +9,8 @@ const titleBlockSchema = z
   })
   .meta({ id: 'TitleBlock' });
 
-export const savedTitleBlockSchema = z
-  .object({
-    ...titleBlockSchema.shape,
+export const savedTitleBlockSchema = titleBlockSchema
+  .extend({
     logoVersion: z.string().nullable().meta({ description: 'Null if there is no logo.' }),
   })
   .meta({ id: 'SavedTitleBlock' });
