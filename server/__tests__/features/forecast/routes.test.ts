@@ -51,12 +51,23 @@ describe('access', () => {
 
 describe('the best day', () => {
   it('is the earliest Low day without an advisory', async () => {
-    const { paidClient } = await setUpForecast([{}, { tMinF: 30 }, { windMph: 15 }, {}, {}]);
+    const days = [{}, { tMinF: 30 }, { windMph: 15 }, {}, {}, {}, {}, {}];
+    const { paidClient } = await setUpForecast(days);
     expect((await getForecast(paidClient)).bestDate).toBe('2027-01-13');
   });
 
+  it('can be the last day that has three later days', async () => {
+    const { paidClient } = await setUpForecast([{ windMph: 15 }, {}, {}, {}, {}]);
+    expect((await getForecast(paidClient)).bestDate).toBe('2027-01-11');
+  });
+
+  it('is never one of the last three days', async () => {
+    const { paidClient } = await setUpForecast([{ windMph: 15 }, {}, {}, {}]);
+    expect((await getForecast(paidClient)).bestDate).toBeNull();
+  });
+
   it('is null without a Low day', async () => {
-    const { paidClient } = await setUpForecast([{ windMph: 15 }]);
+    const { paidClient } = await setUpForecast(Array<DayOverrides>(4).fill({ windMph: 15 }));
     expect((await getForecast(paidClient)).bestDate).toBeNull();
   });
 });
@@ -96,7 +107,7 @@ describe('during a provider outage', () => {
     clock.setNow('2027-01-11T12:00:00Z');
     expect(await getForecast(paidClient)).toMatchObject({
       fetchedAt: '2027-01-10T12:00:00.000Z',
-      bestDate: '2027-01-11',
+      bestDate: null,
       days: [{ date: '2027-01-11' }],
     });
   });

@@ -29,7 +29,7 @@ const HOT_HIGH_F = 90;
 const MODERATE_PRECIP_PCT = 45;
 const MODERATE_WIND_MPH = 15;
 const EVAPORATION_LIMIT = 0.2;
-const CURING_DAY_COUNT = 3;
+export const CURING_DAY_COUNT = 3;
 const COLD_START_DELAY_MS = 2 * 3_600_000;
 
 const RISK_FACTORS: readonly RiskFactor[] = [

@@ -1,6 +1,14 @@
 import type { CacheEntry } from '../providerCache/createProviderCache.js';
 import type { AssessedForecast } from './assessForecast.js';
-import type { Forecast } from './schemas.js';
+import { CURING_DAY_COUNT } from './pourRules.js';
+import type { Forecast, ForecastDay } from './schemas.js';
+
+/** Excludes the days whose curing period ends after the forecast: their cold check is incomplete. */
+function findBestDay(days: readonly ForecastDay[]): ForecastDay | undefined {
+  return days
+    .slice(0, -CURING_DAY_COUNT)
+    .find((day) => day.rating === 'low' && day.advisories.length === 0);
+}
 
 /** Drops the days that have ended at the site, and the paid content unless `isPaid`. */
 export function selectForecast(
@@ -15,6 +23,5 @@ export function selectForecast(
     const today = days.slice(0, 1).map((day) => ({ ...day, addOns: [] }));
     return { ...source, days: today, bestDate: null, isComplete: false };
   }
-  const bestDay = days.find((day) => day.rating === 'low' && day.advisories.length === 0);
-  return { ...source, days, bestDate: bestDay?.date ?? null, isComplete: true };
+  return { ...source, days, bestDate: findBestDay(days)?.date ?? null, isComplete: true };
 }
