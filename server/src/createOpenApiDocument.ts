@@ -1,4 +1,5 @@
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
+import { titleBlockSchema } from './features/company/schemas/titleBlock.js';
 import { jobConflictSchema } from './features/jobs/schemas/sync.js';
 import type { Route } from './http/defineRoute.js';
 import { describeRoute, SECURITY_SCHEME_NAME } from './http/describeRoute.js';
@@ -15,6 +16,8 @@ export function createOpenApiDocument(routes: readonly Route[]): OpenApiDocument
     },
     // Error details are untyped in ApiError, so no route refers to this schema.
     { type: 'schema', schema: jobConflictSchema },
+    // Routes use only variants of this schema; the app's form validates with it.
+    { type: 'schema', schema: titleBlockSchema },
     ...routes.map((route) => ({ type: 'route' as const, route: describeRoute(route) })),
   ]);
   return generator.generateDocument({

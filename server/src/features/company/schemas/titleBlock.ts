@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../../database/createTextSchema.js';
 
-const titleBlockSchema = z
+export const titleBlockSchema = z
   .object({
     company: createTextSchema(80),
     licenseNumber: createTextSchema(40),
