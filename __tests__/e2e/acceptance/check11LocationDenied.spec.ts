@@ -16,7 +16,7 @@ test('a denied permission offers manual search', async ({ page }) => {
 test('weather is disabled after a denied permission', async ({ page }) => {
   await tapButton(page, 'Back');
 
-  await expect(page.getByText('Needed for pour weather')).toBeVisible();
+  await expect(page.getByText('Needed for the weather risk')).toBeVisible();
   await expect(page.getByRole('button', { name: /Pour risk/ })).toBeHidden();
 });
 
