@@ -5,6 +5,8 @@ const PURE_IMPORTS = {
   job: ['geometry', 'units', 'api/generated'],
   takeoff: ['job', 'geometry', 'units', 'api/generated'],
   drawing: ['takeoff', 'job', 'geometry', 'units', 'api/generated'],
+  budget: ['takeoff', 'job', 'units', 'api/generated'],
+  export: ['budget', 'drawing', 'takeoff', 'job', 'geometry', 'units', 'api/generated'],
 };
 
 /** Libraries that reach a device service. Only adapters in src/utils/platform import them. */
@@ -14,12 +16,17 @@ const NATIVE_SERVICE_PACKAGES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
+  '@react-native-documents/picker',
   '@react-native-google-signin/google-signin',
   'react-native-config',
+  'react-native-fs',
   'react-native-get-random-values',
   'react-native-haptic-feedback',
+  'react-native-image-picker',
   'react-native-keychain',
   'react-native-maps',
+  'react-native-share',
+  'react-native-view-shot',
 ];
 
 const pureLayerRules = Object.entries(PURE_IMPORTS).map(([directory, allowedDirectories]) => ({
@@ -88,7 +95,7 @@ const rules = [
   {
     name: 'only-entry-points-import-adapters',
     from: { path: '^src/', pathNot: '^src/utils/platform/' },
-    to: { path: '^src/utils/platform/', pathNot: '/services\\.ts$' },
+    to: { path: '^src/utils/platform/', pathNot: '/(services|base64)\\.ts$' },
   },
 ];
 

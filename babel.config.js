@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod ships `export * as`, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod ships `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
 };

@@ -2,10 +2,14 @@ import axios, { AxiosError } from 'axios';
 import { createBillingFake } from '../../dev/fakes/createBillingFake';
 import { createGeolocationFake } from '../../dev/fakes/createGeolocationFake';
 import { createGoogleSignInFake } from '../../dev/fakes/createGoogleSignInFake';
+import { createMemoryFileStore } from '../../dev/fakes/createMemoryFileStore';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createMemoryTokenStore } from '../../dev/fakes/createMemoryTokenStore';
 import { createNetworkFake } from '../../dev/fakes/createNetworkFake';
+import { readFontFiles } from '../../dev/fakes/readFontFiles';
 import type { Services } from '../../src/utils/platform/services';
+
+const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 
 let idCount = 0;
 
@@ -36,6 +40,15 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     haptics: { playCue: jest.fn() },
     clock: { getTimeMs: () => Date.UTC(2027, 9, 6, 12) },
     geolocation: createGeolocationFake(),
+    fileStore: createMemoryFileStore(),
+    share: {
+      shareFile: jest.fn().mockResolvedValue({ status: 'shared' }),
+      shareText: jest.fn().mockResolvedValue({ status: 'shared' }),
+    },
+    imagePicker: { pickImage: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    documentPicker: { pickTextFile: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    loadFonts: readFontFiles,
+    captureView: jest.fn().mockResolvedValue(PNG_SIGNATURE),
     SiteMap: () => null,
     DatePicker: () => null,
     generateId: generateSequentialId,

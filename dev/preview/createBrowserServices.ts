@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { createHttp } from '../../src/utils/platform/createHttp';
+import { readFonts } from '../../src/utils/platform/readFonts';
 import type { Services } from '../../src/utils/platform/services';
 import { createBillingFake } from '../fakes/createBillingFake';
 import { createFaultyStorage } from '../fakes/createFaultyStorage';
@@ -7,8 +8,12 @@ import { createGeolocationFake } from '../fakes/createGeolocationFake';
 import { createGoogleSignInFake } from '../fakes/createGoogleSignInFake';
 import { createNetworkFake } from '../fakes/createNetworkFake';
 import { rejectRequestsWhileOffline } from '../fakes/rejectRequestsWhileOffline';
+import { browserFileStore } from './browserFileStore';
+import { browserDocumentPicker, browserImagePicker } from './browserPickers';
+import { browserShare } from './browserShare';
 import { BrowserSiteMap } from './BrowserSiteMap';
 import { browserStorage, browserTokenStore } from './browserStorage';
+import { captureBrowserView } from './captureBrowserView';
 import {
   getBillingFault,
   getGeolocationOutcome,
@@ -19,6 +24,7 @@ import {
   getTextScale,
 } from './devControls';
 import { FaultyDatePicker } from './FaultyDatePicker';
+import { fetchFontFile } from './fetchFontFile';
 import { NETWORK_CHANGE_EVENT } from './storageKeys';
 
 const API_URL: string = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:4000';
@@ -41,6 +47,12 @@ export function createBrowserServices(): Services {
     haptics: { playCue: (cue) => console.debug(`Haptic cue: ${cue}`) },
     clock: { getTimeMs: () => Date.now() },
     geolocation: createGeolocationFake(getGeolocationOutcome),
+    fileStore: browserFileStore,
+    share: browserShare,
+    imagePicker: browserImagePicker,
+    documentPicker: browserDocumentPicker,
+    loadFonts: () => readFonts(fetchFontFile),
+    captureView: captureBrowserView,
     SiteMap: BrowserSiteMap,
     DatePicker: FaultyDatePicker,
     generateId: () => generateUuid(),

@@ -1,4 +1,4 @@
-import type { GoogleSignInResult, Services } from '../../src/utils/platform/services';
+import type { GoogleSignInResult, Services, ShareResult } from '../../src/utils/platform/services';
 import { BILLING_FAULTS, type BillingFault } from '../fakes/createBillingFake';
 import { STORAGE_FAULTS, type StorageFault } from '../fakes/createFaultyStorage';
 import { GEOLOCATION_OUTCOMES, type GeolocationOutcome } from '../fakes/createGeolocationFake';
@@ -9,7 +9,9 @@ import {
   GEOLOCATION_OUTCOME_KEY,
   NETWORK_CHANGE_EVENT,
   NETWORK_KEY,
+  PICKER_FAULT_KEY,
   RENDER_FAULT_KEY,
+  SHARE_RESULT_KEY,
   SIGN_IN_EMAIL_KEY,
   SIGN_IN_OUTCOME_KEY,
   STORAGE_FAULT_KEY,
@@ -48,6 +50,14 @@ export function getGeolocationOutcome(): GeolocationOutcome {
   return readOption(GEOLOCATION_OUTCOME_KEY, GEOLOCATION_OUTCOMES);
 }
 
+export function getShareStatus(): ShareResult['status'] {
+  return readOption(SHARE_RESULT_KEY, ['shared', 'cancelled', 'diskFull', 'failed']);
+}
+
+export function getPickerFault(): 'none' | 'cancelled' | 'denied' | 'failed' {
+  return readOption(PICKER_FAULT_KEY, ['none', 'cancelled', 'denied', 'failed']);
+}
+
 export function getSignInEmail(): string {
   return localStorage.getItem(SIGN_IN_EMAIL_KEY) || DEFAULT_EMAIL;
 }
@@ -78,6 +88,8 @@ export function bindDevControls(services: Services): void {
   bindStoredField('billing-fault', BILLING_FAULT_KEY, getBillingFault());
   bindStoredField('storage-fault', STORAGE_FAULT_KEY, getStorageFault());
   bindStoredField('render-fault', RENDER_FAULT_KEY, getRenderFault());
+  bindStoredField('share-result', SHARE_RESULT_KEY, getShareStatus());
+  bindStoredField('picker-fault', PICKER_FAULT_KEY, getPickerFault());
   bindField('network', getNetworkStatus(), (status) => {
     localStorage.setItem(NETWORK_KEY, status);
     dispatchEvent(new Event(NETWORK_CHANGE_EVENT));

@@ -75,6 +75,24 @@
         </select>
       </label>
       <label>
+        Share result
+        <select id="share-result">
+          <option value="shared">Shared</option>
+          <option value="cancelled">Cancelled</option>
+          <option value="diskFull">Disk full</option>
+          <option value="failed">Failed</option>
+        </select>
+      </label>
+      <label>
+        Picker fault
+        <select id="picker-fault">
+          <option value="none">None</option>
+          <option value="cancelled">Cancelled</option>
+          <option value="denied">Denied</option>
+          <option value="failed">Failed</option>
+        </select>
+      </label>
+      <label>
         Text scale
         <select id="text-scale">
           <option value="1">100%</option>

@@ -9,6 +9,10 @@ export const GEOLOCATION_OUTCOME_KEY = `${DEV_KEY_PREFIX}geolocationOutcome`;
 export const NETWORK_KEY = `${DEV_KEY_PREFIX}network`;
 export const RENDER_FAULT_KEY = `${DEV_KEY_PREFIX}renderFault`;
 export const TOKEN_KEY = `${DEV_KEY_PREFIX}token`;
+export const SHARE_RESULT_KEY = `${DEV_KEY_PREFIX}shareResult`;
+export const SHARED_TEXT_KEY = `${DEV_KEY_PREFIX}sharedText`;
+export const PICKER_FAULT_KEY = `${DEV_KEY_PREFIX}pickerFault`;
+export const FILE_KEY_PREFIX = `${DEV_KEY_PREFIX}file:`;
 
 /** Dispatched on `window` after a write to NETWORK_KEY. */
 export const NETWORK_CHANGE_EVENT = 'devnetworkchange';

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { createI18n } from '../utils/i18n/createI18n';
@@ -31,15 +32,17 @@ export function App({ services }: { services: Services }): ReactElement {
             style={{ backgroundColor: theme.colors.background }}
           >
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <StoreGate>
-              <FormatterProvider>
-                <WriteFailureNotice>
-                  <NavigatorErrorBoundary>
-                    <RootNavigator />
-                  </NavigatorErrorBoundary>
-                </WriteFailureNotice>
-              </FormatterProvider>
-            </StoreGate>
+            <GestureHandlerRootView>
+              <StoreGate>
+                <FormatterProvider>
+                  <WriteFailureNotice>
+                    <NavigatorErrorBoundary>
+                      <RootNavigator />
+                    </NavigatorErrorBoundary>
+                  </WriteFailureNotice>
+                </FormatterProvider>
+              </StoreGate>
+            </GestureHandlerRootView>
           </SafeAreaProvider>
         </ThemeProvider>
       </I18nextProvider>

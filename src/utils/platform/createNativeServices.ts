@@ -1,16 +1,23 @@
 import { createServerBilling } from '../api/billing';
 import type { BuildConfiguration } from './buildConfiguration';
+import { captureNativeView } from './captureNativeView';
 import { createHttp } from './createHttp';
 import { createNativeCrashReporter } from './createNativeCrashReporter';
+import { createNativeDocumentPicker } from './createNativeDocumentPicker';
+import { createNativeFileStore } from './createNativeFileStore';
 import { createNativeGeolocation } from './createNativeGeolocation';
 import { createNativeGoogleSignIn } from './createNativeGoogleSignIn';
 import { createNativeHaptics } from './createNativeHaptics';
+import { createNativeImagePicker } from './createNativeImagePicker';
 import { createNativeNetwork } from './createNativeNetwork';
+import { createNativeShare } from './createNativeShare';
 import { createNativeSiteMap } from './createNativeSiteMap';
 import { createNativeStorage } from './createNativeStorage';
 import { createNativeTokenStore } from './createNativeTokenStore';
 import { generateNativeId } from './generateNativeId';
 import { NativeDatePicker } from './NativeDatePicker';
+import { readFonts } from './readFonts';
+import { readNativeFontFile } from './readNativeFontFile';
 import type { Services } from './services';
 
 export function createNativeServices(buildConfiguration: BuildConfiguration): Services {
@@ -27,6 +34,12 @@ export function createNativeServices(buildConfiguration: BuildConfiguration): Se
     haptics: createNativeHaptics(),
     clock: { getTimeMs: () => Date.now() },
     geolocation: createNativeGeolocation(),
+    fileStore: createNativeFileStore(),
+    share: createNativeShare(crashReporter),
+    imagePicker: createNativeImagePicker(),
+    documentPicker: createNativeDocumentPicker(),
+    loadFonts: () => readFonts(readNativeFontFile),
+    captureView: captureNativeView,
     SiteMap: createNativeSiteMap(buildConfiguration.googleMapsAndroidApiKey),
     DatePicker: NativeDatePicker,
     generateId: generateNativeId,

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { Billing } from '../api/billing';
 import type { ApiClient } from '../api/createApiClient';
 
@@ -81,6 +82,59 @@ export interface SiteMapProps {
   label: string;
 }
 
+/** The TrueType files of Barlow Semi Condensed. */
+export interface FontBytes {
+  medium: Uint8Array;
+  semiBold: Uint8Array;
+  bold: Uint8Array;
+}
+
+/** Private files that persist across launches. `name` has no directory part. */
+export interface FileStore {
+  writeFile(name: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects if the file does not exist. */
+  readFile(name: string): Promise<Uint8Array>;
+  /** Resolves also if the file does not exist. */
+  removeFile(name: string): Promise<void>;
+  /** Returns a URI for an image source. It can change between launches, so do not store it. */
+  getUri(name: string): string;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface ShareResult {
+  status: 'shared' | 'cancelled' | 'diskFull' | 'failed';
+}
+
+/** Opens the system's share sheet. Neither method rejects. */
+export interface Share {
+  shareFile(file: SharedFile): Promise<ShareResult>;
+  shareText(text: string): Promise<ShareResult>;
+}
+
+export type ImageMimeType = 'image/jpeg' | 'image/png';
+
+export type ImagePickerResult =
+  | { status: 'picked'; bytes: Uint8Array; mimeType: ImageMimeType }
+  | { status: 'cancelled' | 'denied' | 'failed' };
+
+export interface ImagePicker {
+  /** Scales the image down to at most 600 px a side. Does not reject. */
+  pickImage(): Promise<ImagePickerResult>;
+}
+
+export type DocumentPickerResult =
+  { status: 'picked'; text: string } | { status: 'cancelled' | 'tooLarge' | 'failed' };
+
+export interface DocumentPicker {
+  /** Decodes the file as UTF-8. Does not reject. */
+  pickTextFile(maxBytes: number): Promise<DocumentPickerResult>;
+}
+
 /** Everything that the app needs from the device. An entry point creates it and passes it to App. */
 export interface Services {
   configuration: Configuration;
@@ -95,6 +149,13 @@ export interface Services {
   haptics: Haptics;
   clock: Clock;
   geolocation: Geolocation;
+  fileStore: FileStore;
+  share: Share;
+  imagePicker: ImagePicker;
+  documentPicker: DocumentPicker;
+  loadFonts(): Promise<FontBytes>;
+  /** Returns a PNG of `view`, which must be mounted and have `collapsable={false}`. */
+  captureView(view: View, options: { widthPx: number }): Promise<Uint8Array>;
   SiteMap: ComponentType<SiteMapProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Returns a random UUID. */
