@@ -8,7 +8,8 @@ export const budget = {
   convertedProduct: '{{displayQuantity}}, priced as {{quantity}} × {{unitPrice}}',
   leavesOut_one: 'Leaves out {{count}} item that is not priced: {{names}}.',
   leavesOut_other: 'Leaves out {{count}} items that are not priced: {{names}}.',
-  complete: 'Every material is priced. Tax and labor are not included.',
+  complete: 'Every line is priced. Tax and labor are not included.',
+  stepsNote: 'Rebar and forms for steps are not included.',
   empty: 'Tap a material to add your price. It is kept for every job.',
   locked: {
     title: 'See what this job costs',
