@@ -33,6 +33,14 @@ test.describe('a free draft', () => {
     await expect.poll(async () => (await listServerJobs(email))[0]?.job.elements.length).toBe(1);
   });
 
+  test('opens on Results from Share first', async ({ page }) => {
+    await createSlabJob(page);
+    await tapButton(page, 'Back');
+    await tapButton(page, 'New job');
+    await tapButton(page, 'Share first');
+    await expect(getVisibleText(page, 'Estimate only. Verify quantities')).toBeVisible();
+  });
+
   test('is saved by Keep before a new job starts', async ({ page }) => {
     const { email } = await signIn(page);
     await createSlabJob(page);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { setOffline, signIn } from '../../../__tests__/e2e/support/account';
 import { tapButton } from '../../../__tests__/e2e/support/actions';
+import { setPickedFile } from '../../../__tests__/e2e/support/files';
 import { openStoredJob } from '../../../__tests__/e2e/support/jobActions';
 import {
   chooseJobAction,
@@ -94,4 +95,11 @@ export async function showSessionExpired(page: Page): Promise<void> {
 export async function showExpiredMenu(page: Page): Promise<void> {
   await signInWithJobs(page, 'expired');
   await tapButton(page, 'More for Lakeview patio');
+}
+
+export async function showImportFailed(page: Page): Promise<void> {
+  await showSaved(page);
+  await setPickedFile(page, 'failed');
+  await tapButton(page, 'Import a job');
+  await page.getByRole('alert').waitFor();
 }

@@ -52,3 +52,7 @@ export async function showStoreUnavailable(page: Page): Promise<void> {
   await showExpired(page);
   await tapButton(page, 'Subscribe');
 }
+
+export async function showExports(page: Page): Promise<void> {
+  await tapButton(page, 'Import a job');
+}

@@ -7,6 +7,7 @@ import type { BarSize } from '../../utils/api/generated/types.gen';
 
 export type TabParamList = {
   Jobs: undefined;
+  PriceBook: undefined;
   Settings: undefined;
 };
 
@@ -14,7 +15,7 @@ export type TabParamList = {
 export type JobDetailsField = 'waste' | 'truck' | 'rebar' | 'mix';
 
 /** A feature that needs a trial or a subscription. Each has an entry in the paywall's table. */
-export type PaidFeature = 'savedJobs' | 'forecast';
+export type PaidFeature = 'savedJobs' | 'forecast' | 'planSheets' | 'exports' | 'budget';
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -27,6 +28,8 @@ export type RootStackParamList = {
   Pour: { jobId: string; pourNumber: number };
   /** The list starts with `barSize`. */
   CutList: { jobId: string; barSize?: BarSize };
+  PlanSheet: { jobId: string };
+  TitleBlock: undefined;
   LastTruck: undefined;
   SignIn: undefined;
   Paywall: { feature: PaidFeature };

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../state/hooks';
@@ -10,6 +11,8 @@ import { Text } from '../ui/Text';
 interface ReplaceDraftSheetProps {
   draftName: string;
   onKeep: () => void;
+  /** Null if the draft has no results to share. */
+  onShare: (() => void) | null;
   onReplace: () => void;
   onClose: () => void;
 }
@@ -17,6 +20,7 @@ interface ReplaceDraftSheetProps {
 export function ReplaceDraftSheet({
   draftName,
   onKeep,
+  onShare,
   onReplace,
   onClose,
 }: ReplaceDraftSheetProps): ReactElement {
@@ -34,6 +38,7 @@ export function ReplaceDraftSheet({
         label={t(isTrialUsed ? 'jobs.keepWithSubscription' : 'jobs.keepWithTrial')}
         onPress={onKeep}
       />
+      {onShare && <Button icon={Share} label={t('jobs.shareFirst')} onPress={onShare} />}
       <Button variant="destructive" label={t('jobs.replace')} onPress={onReplace} />
     </Sheet>
   );

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useAppStore } from '../../state/hooks';
 import { selectDraftJobWithContent } from '../../state/jobs/jobSelectors';
 import { saveDraftJob } from '../../state/jobs/jobThunks';
 import { selectIsPaid } from '../../state/session/sessionSelectors';
+import type { Job } from '../../utils/api/generated/types.gen';
+import type { RootNavigation } from '../navigation/routes';
 import { ReplaceDraftSheet } from './ReplaceDraftSheet';
 import { useRequirePaid } from './useRequirePaid';
 
@@ -15,15 +18,14 @@ interface DraftReplacement {
 
 export function useReplaceDraft(): DraftReplacement {
   const store = useAppStore();
+  const navigation = useNavigation<RootNavigation>();
   const requirePaid = useRequirePaid();
-  const [request, setRequest] = useState<{ draftName: string; replaceDraft: () => void } | null>(
-    null,
-  );
+  const [request, setRequest] = useState<{ draft: Job; replaceDraft: () => void } | null>(null);
 
   function requestReplacement(replaceDraft: () => void): void {
     const state = store.getState();
     const draft = selectDraftJobWithContent(state);
-    if (draft && !selectIsPaid(state)) setRequest({ draftName: draft.name, replaceDraft });
+    if (draft && !selectIsPaid(state)) setRequest({ draft, replaceDraft });
     else replaceDraft();
   }
 
@@ -35,6 +37,11 @@ export function useReplaceDraft(): DraftReplacement {
     });
   }
 
+  function openResults(jobId: string): void {
+    setRequest(null);
+    navigation.navigate('Results', { jobId });
+  }
+
   function handleReplace(): void {
     setRequest(null);
     request?.replaceDraft();
@@ -42,8 +49,9 @@ export function useReplaceDraft(): DraftReplacement {
 
   const sheet = request && (
     <ReplaceDraftSheet
-      draftName={request.draftName}
+      draftName={request.draft.name}
       onKeep={handleKeep}
+      onShare={request.draft.elements.length > 0 ? () => openResults(request.draft.id) : null}
       onReplace={handleReplace}
       onClose={() => setRequest(null)}
     />

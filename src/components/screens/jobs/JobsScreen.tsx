@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,16 +14,14 @@ import { useServices } from '../../shared/ServicesContext';
 import { UndoSnackbar } from '../../shared/UndoSnackbar';
 import { useReplaceDraft } from '../../shared/useReplaceDraft';
 import { useStartElement } from '../../shared/useStartElement';
-import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Column } from '../../ui/Stack';
 import { StatusView } from '../../ui/StatusView';
-import { SCREEN_MARGIN } from '../../ui/theme';
 import { EmptyJobs } from './EmptyJobs';
 import { JobList } from './JobList';
 import { searchJobs } from './jobListItems';
 import { JobListSkeleton } from './JobListSkeleton';
+import { JobsFooter } from './JobsFooter';
 import { JobsHeader } from './JobsHeader';
 import { JobsNotices } from './JobsNotices';
 import { SearchField } from './SearchField';
@@ -115,14 +112,7 @@ export function JobsScreen(): ReactElement {
       </JobList>
       <UndoSnackbar />
       {(hasSavedJobs || isLoading) && query === '' && <ShortcutBar onSelect={startTakeoff} />}
-      <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 }}>
-        <Button
-          variant="primary"
-          icon={Plus}
-          label={t('jobs.newJob')}
-          onPress={() => startTakeoff('jobEditor')}
-        />
-      </Column>
+      <JobsFooter onNewJob={() => startTakeoff('jobEditor')} />
       {sheet}
     </Screen>
   );

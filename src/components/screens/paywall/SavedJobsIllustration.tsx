@@ -1,9 +1,6 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
-import type { Drawing, DrawingContext } from '../../../utils/drawing/drawing';
-import { drawFoundationPlan } from '../../../utils/drawing/foundation/drawFoundationPlan';
 import { SAMPLE_ELEMENTS } from '../../../utils/drawing/sampleElements';
 import { getEdgeTargetId } from '../../../utils/drawing/targetIds';
 import { DrawingCanvas } from '../../drawing/DrawingCanvas';
@@ -11,27 +8,9 @@ import { ElementThumbnail } from '../../drawing/ElementThumbnail';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { drawSamplePlan, PlanSheet, TitleStrip } from './illustrationParts';
 
 const HIGHLIGHTED_TARGET_IDS = [getEdgeTargetId(0)];
-
-const PlanSheet = styled.View`
-  overflow: hidden;
-  border: 1.5px solid ${({ theme }) => theme.colors.canvasMuted};
-  border-radius: 12px;
-  background-color: ${({ theme }) => theme.colors.canvas};
-`;
-
-const TitleStrip = styled.View`
-  flex-direction: row;
-  align-items: center;
-  justify-content: space-between;
-  padding: 5px 10px;
-  background-color: ${({ theme }) => theme.colors.canvasTrack};
-`;
-
-function drawSamplePlan(context: DrawingContext): Drawing {
-  return drawFoundationPlan(SAMPLE_ELEMENTS.foundation.params, context);
-}
 
 function BackSheet({ type, side }: { type: 'slab' | 'steps'; side: -1 | 1 }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,15 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type { ComponentType } from 'react';
 import type { PaidFeature } from '../../navigation/routes';
 import type { IconGlyph } from '../../ui/Icon';
+import { BudgetIllustration } from './BudgetIllustration';
+import { ExportsIllustration } from './ExportsIllustration';
 import { ForecastIllustration } from './ForecastIllustration';
+import { PlanSheetsIllustration } from './PlanSheetsIllustration';
 import { SavedJobsIllustration } from './SavedJobsIllustration';
 
 interface PaidFeatureEntry {
@@ -15,6 +21,9 @@ interface PaidFeatureEntry {
 /** In display order. A feature's text is under `paywall.features.<feature>`. */
 export const PAID_FEATURES: Record<PaidFeature, PaidFeatureEntry> = {
   savedJobs: { icon: CloudCheck, Illustration: SavedJobsIllustration },
+  planSheets: { icon: DraftingCompass, Illustration: PlanSheetsIllustration },
+  exports: { icon: FileOutput, Illustration: ExportsIllustration },
+  budget: { icon: Receipt, Illustration: BudgetIllustration },
   forecast: { icon: CloudSun, Illustration: ForecastIllustration },
 };
 

@@ -23,6 +23,13 @@ export const jobs = {
   noMatchTitle: 'No jobs match',
   noMatchMessage: 'Try part of the job’s name, customer or address.',
   copyToDraft: 'Copy to draft',
+  import: {
+    label: 'Import',
+    accessibilityLabel: 'Import a job',
+    unreadable:
+      'The phone couldn’t open that file. If it’s in cloud storage, download it first, and check that you have free space.',
+    pickAnother: 'Pick another file',
+  },
   notices: {
     offline: 'No signal. Keep working: changes stay on this phone until you’re back online.',
     refreshFailed: 'Couldn’t refresh your jobs. Everything on this phone is safe.',
@@ -37,6 +44,7 @@ export const jobs = {
   replaceTitle: 'Replace your draft?',
   replaceMessage:
     'This phone keeps one free draft, and “{{name}}” is in it. Keep it as a saved job, or replace it.',
+  shareFirst: 'Share first',
   replace: 'Replace',
   keepWithTrial: 'Keep it: start free trial',
   keepWithSubscription: 'Keep it: subscribe',

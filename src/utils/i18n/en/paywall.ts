@@ -7,6 +7,24 @@ export const paywall = {
       title: 'Saved jobs, on any phone',
       description: 'Save as many as you bid, even with no signal. They back up when it returns.',
     },
+    planSheets: {
+      headline: 'Hand the crew a real plan',
+      pitch: 'Drawn to scale, with your name on it.',
+      title: 'Full plan sheets',
+      description: 'Rebar sections, your title block and logo, and no watermark.',
+    },
+    exports: {
+      headline: 'Send it to anyone',
+      pitch: 'A PDF for the crew. A DXF for the engineer.',
+      title: 'PDF, DXF and spreadsheets',
+      description: 'Export the plan and the takeoff, or import a job file.',
+    },
+    budget: {
+      headline: 'Know what it costs',
+      pitch: 'Enter your prices once. Every job adds up.',
+      title: 'Price book and budget',
+      description: 'Your supplier’s prices on what you order, to the cent.',
+    },
     forecast: {
       headline: 'Pick the right day',
       pitch: 'See the freeze before you book the truck.',
@@ -16,6 +34,14 @@ export const paywall = {
   },
   sampleDays: { rain: 'Mon', wind: 'Tue', best: 'Wed', cool: 'Thu', cold: 'Fri' },
   sampleJobs: { foundation: 'Alder St. ranch', slab: 'Patio', steps: 'Stoop' },
+  sampleSheet: { company: 'Your company', license: 'Your license no.', number: 'S-1' },
+  sampleFiles: { csv: 'CSV', pdf: 'PDF', dxf: 'DXF' },
+  sampleBudget: {
+    concrete: { label: 'Concrete', cost: '$1,320.00' },
+    rebar: { label: 'Rebar', cost: '$412.50' },
+    forms: { label: 'Forms and stakes', cost: '$168.40' },
+    total: { label: 'Materials', cost: '$1,900.90' },
+  },
   timeline: {
     start: { title: 'Today', description: 'All of Pro, free. No card needed.' },
     reminder: { title: 'Day 11', description: 'The app tells you 3 days are left.' },
