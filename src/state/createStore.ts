@@ -29,6 +29,7 @@ import {
 import { wipeMiddleware } from './persistence/wipeMiddleware';
 import { listJobWrites } from './persistence/listJobWrites';
 import { createWriteQueue } from './persistence/writeQueue';
+import { priceBookSlice } from './priceBook/priceBookSlice';
 import type { AppDispatch, RootState, StoredSlices, ThunkExtra } from './rootState';
 import { savedJobsSlice } from './savedJobs/savedJobsSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -37,6 +38,8 @@ import { createSerialRunner } from './sync/createSerialRunner';
 import { syncSlice } from './sync/syncSlice';
 import { syncStatusSlice } from './sync/syncStatusSlice';
 import { runSyncCycle } from './sync/syncThunks';
+import { logoFilesMiddleware, removeObsoleteLogoFiles } from './titleBlock/logoFiles';
+import { titleBlockSlice } from './titleBlock/titleBlockSlice';
 import { undoSlice } from './undo/undoSlice';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -103,6 +106,8 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
       jobs: persistSlice('jobs', jobsSlice.reducer),
       editor: persistSlice('editor', editorSlice.reducer),
       settings: persistSlice('settings', settingsSlice.reducer),
+      priceBook: persistSlice('priceBook', priceBookSlice.reducer),
+      titleBlock: persistSlice('titleBlock', titleBlockSlice.reducer),
       sync: persistSlice('sync', syncSlice.reducer),
       session: persistSlice('session', sessionSlice.reducer),
       navigation: persistSlice('navigation', navigationSlice.reducer),
@@ -120,8 +125,9 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
         // Both checks walk the whole state on every key in a debug build. Immer freezes the state.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(saveEditsMiddleware, wipeMiddleware, writeMiddleware),
+      }).concat(saveEditsMiddleware, wipeMiddleware, logoFilesMiddleware, writeMiddleware),
   });
   const persistor = persistStore(store);
+  void store.dispatch(removeObsoleteLogoFiles());
   return store;
 }

@@ -7,16 +7,20 @@ import type { ForecastState, ForecastStatusState } from './forecast/forecastStat
 import type { JobsState } from './jobs/jobsState';
 import type { NavigationState } from './navigation/navigationState';
 import type { PersistenceState } from './persistence/persistenceSlice';
+import type { PriceBookState } from './priceBook/priceBookState';
 import type { SavedJobsState } from './savedJobs/savedJobsState';
 import type { SessionState } from './session/sessionState';
 import type { SettingsState } from './settings/settingsState';
 import type { SyncResult, SyncState, SyncStatusState } from './sync/syncState';
+import type { TitleBlockState } from './titleBlock/titleBlockState';
 import type { UndoState } from './undo/undoEntry';
 
 export interface PersistedSlices {
   jobs: JobsState;
   editor: EditorState;
   settings: SettingsState;
+  priceBook: PriceBookState;
+  titleBlock: TitleBlockState;
   sync: SyncState;
   session: SessionState;
   navigation: NavigationState;

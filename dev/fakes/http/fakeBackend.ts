@@ -1,6 +1,7 @@
 import type { Account, SavedJob, Session } from '../../../src/utils/api/generated/types.gen';
 import type { Clock } from '../../../src/utils/platform/services';
 import type { AccountState } from '../setAccountState';
+import { FakeCompany } from './companyRoutes';
 
 const DAY_MS = 86_400_000;
 const TOKEN_LIFETIME_DAYS = 60;
@@ -29,6 +30,7 @@ export interface FakeUser {
   jobCursor: number;
   jobRecords: Map<string, FakeJobRecord>;
   revisionsByMutationId: Map<string, number>;
+  company: FakeCompany;
 }
 
 function encodeTokenPart(value: object): string {
@@ -56,6 +58,7 @@ export class FakeBackend {
       jobCursor: 0,
       jobRecords: new Map(),
       revisionsByMutationId: new Map(),
+      company: new FakeCompany(),
     };
     this.users.push(user);
     return user;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { zJob } from '../../../src/utils/api/generated/zod.gen';
 import type { FakeBackend, FakeUser } from './fakeBackend';
-import { createErrorReply, type FakeReply } from './fakeReply';
+import { createErrorReply, type FakeReply, NO_CONTENT } from './fakeReply';
 import { applyJobMutation, listJobChanges } from './jobRoutes';
 import { routeSiteRequest } from './siteRoutes';
 
@@ -13,7 +13,13 @@ export interface FakeRequest {
   parameters: Record<string, unknown>;
 }
 
-const NO_CONTENT: FakeReply = { status: 204, data: '' };
+const PAID_ROUTES = [
+  'PUT /jobs',
+  'PUT /pricebook',
+  'PUT /titleblock',
+  'POST /media/logo',
+  'DELETE /media/logo',
+];
 const mutationSchema = z.object({ mutationId: z.string(), baseRevision: z.number() });
 
 function routeUserRequest(backend: FakeBackend, user: FakeUser, request: FakeRequest): FakeReply {
@@ -39,9 +45,6 @@ function routeUserRequest(backend: FakeBackend, user: FakeUser, request: FakeReq
     case 'GET /jobs':
       return listJobChanges(user, Number(parameters.cursor ?? 0));
     case 'PUT /jobs': {
-      if (backend.getAccount(user).tier === 'free') {
-        return createErrorReply(403, 'subscription_required');
-      }
       const { data } = mutationSchema.extend({ job: zJob }).safeParse(parameters);
       if (!data) return createErrorReply(400, 'invalid_request');
       return applyJobMutation(user, { ...data, id: data.job.id }, timeMs);
@@ -51,7 +54,7 @@ function routeUserRequest(backend: FakeBackend, user: FakeUser, request: FakeReq
       return applyJobMutation(user, { ...mutation, job: null }, timeMs);
     }
     default:
-      return createErrorReply(404, 'not_found');
+      return user.company.routeRequest(route, parameters) ?? createErrorReply(404, 'not_found');
   }
 }
 
@@ -69,5 +72,7 @@ export function routeRequest(backend: FakeBackend, request: FakeRequest): FakeRe
   if (siteReply) return siteReply;
   if (!user) return createErrorReply(401, 'unauthenticated');
   if (user.isDeleted) return createErrorReply(401, 'account_deleted');
+  if (!isPaid && PAID_ROUTES.includes(request.route))
+    return createErrorReply(403, 'subscription_required');
   return routeUserRequest(backend, user, request);
 }

@@ -1,5 +1,6 @@
 import type { Job } from '../../utils/api/generated/types.gen';
 import { createJob } from '../../utils/job/createJob';
+import { createUniqueName } from '../../utils/job/createUniqueName';
 import {
   selectElementDraft,
   selectInvalidJobInputs,
@@ -16,6 +17,7 @@ import {
   selectIsDraftJob,
   selectJob,
   selectLastJobSettings,
+  selectSavedJobs,
 } from './jobSelectors';
 import { draftJobReplaced, draftJobSaved, elementDeleted } from './jobsSlice';
 
@@ -75,6 +77,22 @@ export function duplicateJob(jobId: string, name: string): AppThunk {
     const job = selectJob(getState(), jobId);
     if (!job || !selectIsPaid(getState())) return;
     dispatch(saveJob(copyJob(job, { id: generateId(), name }, generateId)));
+  };
+}
+
+/**
+ * Saves `job`, whose IDs must be new, under a name that no saved job has. Returns that job's ID.
+ * Without a subscription it replaces the draft.
+ */
+export function addImportedJob(job: Job): AppThunk<string> {
+  return (dispatch, getState) => {
+    if (selectIsPaid(getState())) {
+      const usedNames = selectSavedJobs(getState()).map((item) => item.job.name);
+      dispatch(saveJob({ ...job, name: createUniqueName(job.name, usedNames) }));
+    } else {
+      dispatch(replaceDraftJob({ job, isEdited: true, elementDrafts: [], invalidInputs: {} }));
+    }
+    return job.id;
   };
 }
 

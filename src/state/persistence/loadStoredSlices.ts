@@ -4,10 +4,12 @@ import { editorStateSchema } from '../editor/editorState';
 import { type ForecastState, forecastStateSchema } from '../forecast/forecastState';
 import { jobsStateSchema } from '../jobs/jobsState';
 import { navigationStateSchema } from '../navigation/navigationState';
+import { priceBookStateSchema } from '../priceBook/priceBookState';
 import type { StoredSlices } from '../rootState';
 import { sessionStateSchema } from '../session/sessionState';
 import { settingsStateSchema } from '../settings/settingsState';
 import { syncStateSchema } from '../sync/syncState';
+import { titleBlockStateSchema } from '../titleBlock/titleBlockState';
 import { createChunkedStorage } from './createChunkedStorage';
 import { isJobKey } from './jobKeys';
 import { parseSavedJobs } from './parseSavedJobs';
@@ -33,6 +35,8 @@ const storedSlicesSchema = z
     jobs: jobsStateSchema,
     editor: editorStateSchema,
     settings: settingsStateSchema,
+    priceBook: priceBookStateSchema,
+    titleBlock: titleBlockStateSchema,
     sync: syncStateSchema,
     session: sessionStateSchema,
     navigation: navigationStateSchema,

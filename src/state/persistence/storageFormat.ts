@@ -9,6 +9,8 @@ export const PERSISTED_SLICE_NAMES = [
   'jobs',
   'editor',
   'settings',
+  'priceBook',
+  'titleBlock',
   'sync',
   'session',
   'navigation',

@@ -1,10 +1,16 @@
 import { selectUserJobs } from '../jobs/jobSelectors';
+import { selectUnsentPriceCount } from '../priceBook/priceBookSelectors';
 import type { RootState } from '../rootState';
 import { selectUserId } from '../session/sessionSelectors';
+import { selectUnsentTitleBlockCount } from '../titleBlock/titleBlockSelectors';
 
-/** The number of the signed-in user's jobs with changes that the server has not confirmed. */
+/** The number of the signed-in user's unconfirmed changes: jobs, prices and the title block. */
 export function selectUnsentCount(state: RootState): number {
-  return Object.keys(selectUserJobs(state).entries).length;
+  return (
+    Object.keys(selectUserJobs(state).entries).length +
+    selectUnsentPriceCount(state) +
+    selectUnsentTitleBlockCount(state)
+  );
 }
 
 export function selectHasPullFailed(state: RootState): boolean {

@@ -1,3 +1,4 @@
+import { ApiFailure } from '../../utils/api/apiFailure';
 import type { ApiClient } from '../../utils/api/createApiClient';
 import type { AppThunk } from '../rootState';
 import { callApi } from '../session/callApi';
@@ -8,6 +9,14 @@ export type SyncStep = (userId: string) => AppThunk<Promise<void>>;
 
 /** Ends a cycle for an expected reason that is not an `ApiFailure`. */
 export class SyncInterruption extends Error {}
+
+/** Classifies a failure that concerns one change. Rethrows any other `error`, to end the cycle. */
+export function getRefusal(error: unknown): 'needsSubscription' | 'rejected' {
+  if (!(error instanceof ApiFailure)) throw error;
+  if (error.kind === 'forbidden') return 'needsSubscription';
+  if (error.kind === 'rejected' || error.kind === 'conflict') return 'rejected';
+  throw error;
+}
 
 /**
  * Sends `request` once the current state is in storage. Throws `SyncInterruption` in place of the

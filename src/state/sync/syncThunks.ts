@@ -1,14 +1,26 @@
 import { ApiFailure } from '../../utils/api/apiFailure';
+import { pullPriceBook, pushPriceBook } from '../priceBook/syncPriceBook';
 import type { AppThunk } from '../rootState';
 import { pullJobs } from '../savedJobs/pullJobs';
 import { pushJobs } from '../savedJobs/pushJobs';
 import { rejectionsCleared } from '../savedJobs/savedJobsSlice';
 import { selectUserId } from '../session/sessionSelectors';
+import { pushLogo } from '../titleBlock/syncLogo';
+import { pullTitleBlock, pushTitleBlock } from '../titleBlock/syncTitleBlock';
 import type { SyncResult } from './syncState';
 import { cycleEnded } from './syncStatusSlice';
 import { SyncInterruption, type SyncStep } from './syncStep';
 
-const SYNC_STEPS: SyncStep[] = [pushJobs, pullJobs];
+/** The logo is last, because a weak connection can time out on it in every cycle. */
+const SYNC_STEPS: SyncStep[] = [
+  pushJobs,
+  pullJobs,
+  pushPriceBook,
+  pullPriceBook,
+  pushTitleBlock,
+  pullTitleBlock,
+  pushLogo,
+];
 
 /** Call this through `requestSyncCycle`, which keeps cycles from overlapping. */
 export function runSyncCycle(): AppThunk<Promise<SyncResult>> {

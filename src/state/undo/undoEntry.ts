@@ -1,4 +1,4 @@
-import type { Job, JobElement } from '../../utils/api/generated/types.gen';
+import type { Job, JobElement, PriceItem } from '../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../utils/job/forms/elementDraft';
 import type { InvalidJobInputs } from '../editor/editorState';
 
@@ -21,7 +21,8 @@ export type UndoEntry =
   | { type: 'jobReplaced'; snapshot: JobSnapshot }
   | { type: 'jobDeleted'; snapshot: JobSnapshot }
   | { type: 'elementDeleted'; deleted: DeletedElement }
-  | { type: 'draftDiscarded'; draft: ElementDraft };
+  | { type: 'draftDiscarded'; draft: ElementDraft }
+  | { type: 'priceItemDeleted'; item: PriceItem };
 
 export interface UndoState {
   entry: UndoEntry | null;

@@ -7,6 +7,7 @@ import {
   elementDuplicated,
 } from '../jobs/jobsSlice';
 import { phoneWiped } from '../persistence/wipeActions';
+import { pricesEdited } from '../priceBook/priceBookSlice';
 import { jobDeleted } from '../savedJobs/savedJobsSlice';
 import { sessionExpired, signedOut } from '../session/sessionSlice';
 import type { UndoEntry, UndoState } from './undoEntry';
@@ -35,6 +36,10 @@ export const undoSlice = createSlice({
       })
       .addCase(jobDeleted, (state, { payload: { snapshot } }) => {
         state.entry = { type: 'jobDeleted', snapshot };
+      })
+      // Restoring the item could otherwise give its material a second price.
+      .addCase(pricesEdited, (state) => {
+        if (state.entry?.type === 'priceItemDeleted') state.entry = null;
       })
       .addCase(phoneWiped, (state, { payload }) =>
         payload.isOtherUserSignedIn ? state : initialState,

@@ -2,6 +2,7 @@ import { selectElementDraft } from '../editor/editorSelectors';
 import { elementDraftChanged, elementDraftDiscarded } from '../editor/editorSlice';
 import { elementRestored } from '../jobs/jobsSlice';
 import { replaceDraftJob, restoreJob } from '../jobs/jobThunks';
+import { savePriceItem } from '../priceBook/priceBookThunks';
 import type { AppThunk } from '../rootState';
 import { selectUndoEntry, undoDismissed, undoOffered } from './undoSlice';
 
@@ -32,6 +33,9 @@ export function undoLastRemoval(): AppThunk {
         break;
       case 'draftDiscarded':
         dispatch(elementDraftChanged(entry.draft));
+        break;
+      case 'priceItemDeleted':
+        dispatch(savePriceItem(entry.item));
         break;
     }
   };

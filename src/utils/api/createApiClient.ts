@@ -6,8 +6,13 @@ import type {
   Account,
   Forecast,
   Job,
+  Logo,
   NearestPlace,
   PlaceList,
+  PriceBook,
+  SavedTitleBlock,
+  SavePriceBookData,
+  SaveTitleBlockData,
   Seismic,
   Session,
 } from './generated/types.gen';
@@ -17,6 +22,9 @@ import {
   zForecast,
   zGetNearestPlaceResponse,
   zGetSeismicResponse,
+  zLogo,
+  zPriceBook,
+  zSavedTitleBlock,
   zSaveJobResponse,
   zSearchPlacesResponse,
   zSession,
@@ -41,6 +49,14 @@ export interface ApiClient {
   listJobs(request: { cursor: number }): Promise<ReceivedJobChanges>;
   saveJob(request: Mutation & { job: Job }): Promise<{ revision: number }>;
   deleteJob(request: Mutation & { id: string }): Promise<{ revision: number }>;
+  getPriceBook(): Promise<PriceBook>;
+  savePriceBook(request: SavePriceBookData['body']): Promise<PriceBook>;
+  getTitleBlock(): Promise<SavedTitleBlock>;
+  saveTitleBlock(request: SaveTitleBlockData['body']): Promise<SavedTitleBlock>;
+  getLogo(): Promise<Logo>;
+  /** Resolves to the image as the server re-encoded it. */
+  saveLogo(request: { base64: string }): Promise<Logo>;
+  deleteLogo(): Promise<void>;
   /** Returns today only, unless the token is paid. */
   getForecast(request: Coordinates): Promise<Forecast>;
   searchPlaces(request: { query: string }): Promise<PlaceList>;
@@ -95,6 +111,15 @@ export function createApiClient(
     saveJob: (data) => requestUserBody(zSaveJobResponse, { method: 'PUT', url: '/jobs', data }),
     deleteJob: ({ id, ...params }) =>
       requestUserBody(zDeleteJobResponse, { method: 'DELETE', url: `/jobs/${id}`, params }),
+    getPriceBook: () => requestUserBody(zPriceBook, { method: 'GET', url: '/pricebook' }),
+    savePriceBook: (data) =>
+      requestUserBody(zPriceBook, { method: 'PUT', url: '/pricebook', data }),
+    getTitleBlock: () => requestUserBody(zSavedTitleBlock, { method: 'GET', url: '/titleblock' }),
+    saveTitleBlock: (data) =>
+      requestUserBody(zSavedTitleBlock, { method: 'PUT', url: '/titleblock', data }),
+    getLogo: () => requestUserBody(zLogo, { method: 'GET', url: '/media/logo' }),
+    saveLogo: (data) => requestUserBody(zLogo, { method: 'POST', url: '/media/logo', data }),
+    deleteLogo: () => requestDeletion('/media/logo'),
     getForecast: (params) =>
       requestUserBody(zForecast, { method: 'GET', url: '/forecast', params }),
     searchPlaces: (params) =>
