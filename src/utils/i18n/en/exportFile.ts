@@ -1,1 +1,55 @@
-export const exportFile = {} as const;
+export const exportFile = {
+  countUnit: 'ea',
+  order: {
+    title: 'Concrete order: {{name}}',
+    volume: 'Quantity: {{volume}}',
+    mix: 'Mix: {{mix}}',
+    loads: 'Loads: {{loads}} ({{trucks}})',
+    date: 'Date: {{date}}',
+    address: 'Address: {{address}}',
+    toConfirm: 'to be confirmed',
+  },
+  dxf: {
+    units: 'Full size: 1 unit = 1 ft',
+    disclaimer: 'Not stamped or engineered. Sizes, rebar and bolts follow the approved plans.',
+  },
+  csv: {
+    columns: {
+      section: 'Section',
+      item: 'Item',
+      quantity: 'Quantity',
+      unit: 'Unit',
+      detail: 'Detail',
+      unitPrice: 'Unit price ($)',
+      cost: 'Cost ($)',
+    },
+    sections: {
+      job: 'Job',
+      pours: 'Concrete to order',
+      elements: 'Elements',
+      materials: 'Materials',
+      cutList: 'Cut list',
+      budget: 'Budget',
+    },
+    name: 'Name',
+    company: 'Company',
+    customer: 'Customer',
+    address: 'Address',
+    note: 'Note',
+    volume: '{{exact}} exact + {{waste}} waste',
+    exact: 'Exact, before waste',
+  },
+  importErrors: {
+    tooLarge: 'This file is over {{limit}} MB, too big to be a job. Pick a job exported as JSON.',
+    empty: 'This file is empty. Export the job again.',
+    malformed: 'This file is cut off or damaged. Export the job again.',
+    notJobFile: 'This isn’t a Quarteryard job file. Pick a job exported as JSON.',
+    newerVersion: 'This file is from a newer Quarteryard. Update the app, then import it again.',
+    invalidField:
+      'A value in this file is missing or out of range ({{path}}). Export the job again.',
+    invalidElement:
+      '“{{name}}” in this file has a shape or size that can’t be built ({{path}}). Fix it and export the job again.',
+    tooManyElements: 'This job has more than {{limit}} elements, the most a job holds.',
+    tooManyBars: 'This job has more than {{limit}} bars, the most a job holds.',
+  },
+} as const;

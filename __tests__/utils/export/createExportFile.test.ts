@@ -1,0 +1,51 @@
+import { readFontFiles } from '../../../dev/fakes/readFontFiles';
+import { WHITE_PAPER } from '../../../src/utils/drawing/sheet/palettes';
+import { createExportFile, type ExportInput } from '../../../src/utils/export/createExportFile';
+import { EXPORT_FORMATS } from '../../../src/utils/export/exportFormats';
+import { createJobWith, createRectangleSlab } from '../../fixtures/elements';
+import { AWKWARD_NAMES, createExportContext } from './formatFixtures';
+
+const context = createExportContext();
+
+function createInput(name: string): ExportInput {
+  return {
+    job: createJobWith([{ ...createRectangleSlab(30, 20), name }], { name }),
+    sheetOptions: {
+      paperSize: 'letter',
+      isPaid: true,
+      titleBlock: { company: name, licenseNumber: '', drawnBy: '', hasLogo: false },
+      dateText: 'Oct 6, 2027',
+      seismicCategory: null,
+    },
+    palette: WHITE_PAPER,
+    priceItems: [],
+    shortLoadYd: 5,
+    logo: null,
+    loadFonts: readFontFiles,
+  };
+}
+
+test.each([
+  ['planPdf', 'Peña - plan.pdf', 'application/pdf', /^%PDF-/],
+  ['planDxf', 'Peña - plan.dxf', 'application/dxf', /^0\r\nSECTION/],
+  ['takeoffPdf', 'Peña - takeoff.pdf', 'application/pdf', /^%PDF-/],
+  ['takeoffCsv', 'Peña - takeoff.csv', 'text/csv', /^\uFEFFSection,.*Peña/s],
+  ['jobJson', 'Peña - job.json', 'application/json', /^\{"format":"quarteryard-job".*Peña/],
+] as const)('%s is the file %j', async (format, fileName, mimeType, contentPattern) => {
+  const file = await createExportFile(format, createInput('Peña'), context);
+  expect(file).toMatchObject({ fileName, mimeType });
+  expect(Buffer.from(file.bytes).toString('utf8')).toMatch(contentPattern);
+});
+
+describe.each(EXPORT_FORMATS)('%s', (format) => {
+  test.each(AWKWARD_NAMES)('the name %j does not stop the export', async (name) => {
+    const { bytes } = await createExportFile(format, createInput(name), context);
+    expect(bytes.length).toBeGreaterThan(0);
+  });
+});
+
+test('a DXF export loads no fonts', async () => {
+  const loadFonts = jest.fn(readFontFiles);
+  await createExportFile('planDxf', { ...createInput('Patio'), loadFonts }, context);
+  expect(loadFonts).not.toHaveBeenCalled();
+});

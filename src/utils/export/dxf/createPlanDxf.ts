@@ -1,0 +1,46 @@
+import type { Job } from '../../api/generated/types.gen';
+import type { Drawing, TextEntity } from '../../drawing/drawing';
+import { drawElementPlan } from '../../drawing/sheet/drawElementPlan';
+import type { ExportContext } from '../exportContext';
+import { getDrawingBounds } from './getDrawingBounds';
+import { writeDxf } from './writeDxf';
+
+const TITLE_FONT_SIZE_PT = 14;
+const NOTE_FONT_SIZE_PT = 8;
+const CAPTION_OFFSET_PT = 24;
+const LINE_HEIGHT_PT = 16;
+
+/** Centers `lines` below `drawing`, with the first as a title. */
+function addCaption(drawing: Drawing, lines: string[], { measureText }: ExportContext): Drawing {
+  const { minX, maxX, minY } = getDrawingBounds(drawing);
+  const caption = lines.map((text, index): TextEntity => {
+    const fontSizePt = index === 0 ? TITLE_FONT_SIZE_PT : NOTE_FONT_SIZE_PT;
+    const offsetFt = (CAPTION_OFFSET_PT + index * LINE_HEIGHT_PT) / drawing.frame.pointsPerFoot;
+    return {
+      type: 'text',
+      layer: 'note',
+      text,
+      center: { x: (minX + maxX) / 2, y: minY - offsetFt },
+      direction: { x: 1, y: 0 },
+      fontSizePt,
+      boxWidthPt: measureText(text, fontSizePt),
+      boxHeightPt: LINE_HEIGHT_PT,
+    };
+  });
+  return { ...drawing, entities: [...drawing.entities, ...caption] };
+}
+
+/** Each plan's caption states the units, because many importers ignore `$INSUNITS`. */
+export function createPlanDxf(job: Job, company: string, context: ExportContext): string {
+  const notes = [
+    job.name,
+    company,
+    context.translate('exportFile.dxf.units'),
+    context.translate('exportFile.dxf.disclaimer'),
+  ].filter(Boolean);
+  return writeDxf(
+    job.elements.map((element) =>
+      addCaption(drawElementPlan(element, job, context), [element.name, ...notes], context),
+    ),
+  );
+}
