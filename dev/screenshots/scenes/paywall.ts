@@ -56,3 +56,13 @@ export async function showStoreUnavailable(page: Page): Promise<void> {
 export async function showExports(page: Page): Promise<void> {
   await tapButton(page, 'Import a job');
 }
+
+export async function showPlanSheets(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await tapButton(page, /^Title block/);
+}
+
+export async function showBudget(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Price book' }).tap();
+  await tapButton(page, 'Unlock the price book');
+}

@@ -19,6 +19,7 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PourScreen } from '../screens/pour/PourScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TitleBlockScreen } from '../screens/titleBlock/TitleBlockScreen';
 import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { useSessionLifecycle } from '../shared/useSessionLifecycle';
 import { useSyncLifecycle } from '../shared/useSyncLifecycle';
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="CutList" component={CutListScreen} />
         <Stack.Screen name="Pour" component={PourScreen} />
+        <Stack.Screen name="TitleBlock" component={TitleBlockScreen} />
         <Stack.Screen name="LastTruck" component={LastTruckScreen} />
         <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { Touchable } from '../ui/Touchable';
 
 const TABS = [
   { name: 'Jobs', labelKey: 'jobs.title', icon: HardHat },
+  { name: 'PriceBook', labelKey: 'priceBook.title', icon: Receipt },
   { name: 'Settings', labelKey: 'settings.title', icon: Settings },
 ] as const;
 
