@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import type { UndoEntry } from '../../state/undo/undoEntry';
 import { selectUndoEntry, undoDismissed } from '../../state/undo/undoSlice';
 import { undoLastRemoval } from '../../state/undo/undoThunks';
+import { getPriceTitle } from '../../utils/budget/describeBudget';
 import { Snackbar } from '../ui/Snackbar';
 
 const DISMISS_DELAY_MS = 15_000;
@@ -20,6 +21,8 @@ function describeEntry(entry: UndoEntry, t: TFunction): string {
       return t('jobEditor.deleted', { name: entry.deleted.element.name });
     case 'draftDiscarded':
       return t('jobEditor.discarded', { name: entry.draft.name });
+    case 'priceItemDeleted':
+      return t('jobEditor.deleted', { name: getPriceTitle(entry.item.material, entry.item, t) });
   }
 }
 

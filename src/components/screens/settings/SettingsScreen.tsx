@@ -23,6 +23,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { AccountSection } from './AccountSection';
 import { PlanCard } from './PlanCard';
+import { TitleBlockRow } from './TitleBlockRow';
 
 const SHORT_LOAD: FieldRule = { kind: 'volume', range: shortLoadYdSchema };
 const UNIT_SYSTEMS: readonly UnitSystem[] = ['imperial', 'metric'];
@@ -75,6 +76,8 @@ export function SettingsScreen(): ReactElement {
           <Text variant="caption" color="textMuted">
             {t('settings.shortLoadHint')}
           </Text>
+          <SectionTitle>{t('settings.planSheets')}</SectionTitle>
+          <TitleBlockRow />
           <SectionTitle>{t('settings.about')}</SectionTitle>
           <Banner message={t('settings.disclaimer')} />
         </KeypadFormLayout>

@@ -41,7 +41,7 @@ export const settings = {
     message: 'This deletes {{email}} from Quarteryard now. It can’t be undone.',
     deletedTitle: 'What is deleted',
     deleted:
-      'Your account, all your saved jobs and everything on this phone, the draft too. Your other phones are cleared the next time they connect.',
+      'Your account, your saved jobs, prices and title block, and everything on this phone, the draft too. Your other phones are cleared the next time they connect.',
     keptTitle: 'What we keep',
     kept: 'A one-way code made from your Google ID, with whether you used the free trial and this month’s usage count. No name, email or job.',
     subscription: 'A subscription is billed by your app store. Cancel it there.',
@@ -50,6 +50,7 @@ export const settings = {
     working: 'Deleting…',
     cancel: 'Keep my account',
   },
+  planSheets: 'Plan sheets',
   units: 'Units',
   imperial: {
     name: 'Imperial',
