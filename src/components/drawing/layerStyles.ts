@@ -33,5 +33,6 @@ export const LAYER_STYLES: Record<Layer, LayerStyle> = {
   grade: { color: 'canvasMuted', strokeWidthPt: 1, opacity: 0.7 },
   bar: { color: 'rebar', strokeWidthPt: 2 },
   bolt: { color: 'canvasLine', strokeWidthPt: 2 },
+  joint: { color: 'canvasMuted', strokeWidthPt: 1, dashPattern: [10, 4] },
   note: { color: 'canvasMuted', textColor: 'canvasLine', strokeWidthPt: 0.75 },
 };

@@ -36,7 +36,7 @@ const LABEL_SHIFT_RATIOS = [0, -0.25, 0.25, -0.5, 0.5];
 /** An edge shorter than this fraction of its label could be mistaken for its neighbor. */
 const MIN_EDGE_TO_LABEL_RATIO = 0.7;
 /** Positions of a diagonal's label along it, in order of preference. */
-const DIAGONAL_LABEL_RATIOS = [0.5, 0.28, 0.72];
+const DIAGONAL_LABEL_RATIOS = [0.5, 0.28, 0.72, 0.39, 0.61, 0.17, 0.83];
 
 function canHoldLabel({ start, end }: LineSegment, label: Label, pointsPerFoot: number): boolean {
   return measureDistanceFt(start, end) * pointsPerFoot >= label.boxWidthPt + TICK_WIDTH_PT;
@@ -61,7 +61,7 @@ function listShortLineOffsets(label: Label): DimensionOffsets[] {
   );
 }
 
-function projectOntoSide(point: Point, bounds: Bounds, side: Side): Point {
+export function projectOntoSide(point: Point, bounds: Bounds, side: Side): Point {
   switch (side) {
     case 'top':
       return { x: point.x, y: bounds.maxY };

@@ -28,6 +28,8 @@ export type Layer =
   /** One bar in a section: a line along the cut plane, or a circle across it. */
   | 'bar'
   | 'bolt'
+  /** A sawn control joint. */
+  | 'joint'
   /** A note and its leader line. */
   | 'note';
 

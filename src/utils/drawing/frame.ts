@@ -4,6 +4,8 @@ import type { Point } from '../geometry/point';
 export interface Viewport {
   widthPt: number;
   heightPt: number;
+  /** The permitted values of `pointsPerFoot`, descending. Without it, any scale is permitted. */
+  scales?: readonly number[];
 }
 
 export interface Margins {
@@ -30,10 +32,12 @@ export function createUniformMargins(marginPt: number): Margins {
 export function fitFrame(subject: Bounds, viewport: Viewport, margins: Margins): Frame {
   const innerWidthPt = Math.max(viewport.widthPt - margins.leftPt - margins.rightPt, 1);
   const innerHeightPt = Math.max(viewport.heightPt - margins.topPt - margins.bottomPt, 1);
-  const pointsPerFoot = Math.min(
+  const maxPointsPerFoot = Math.min(
     innerWidthPt / Math.max(subject.maxX - subject.minX, MIN_EXTENT_FT),
     innerHeightPt / Math.max(subject.maxY - subject.minY, MIN_EXTENT_FT),
   );
+  const pointsPerFoot =
+    viewport.scales?.find((scale) => scale <= maxPointsPerFoot) ?? maxPointsPerFoot;
   const minX =
     (subject.minX + subject.maxX) / 2 - (margins.leftPt + innerWidthPt / 2) / pointsPerFoot;
   const minY =

@@ -51,7 +51,11 @@ export function drawFoundationSection(params: FoundationParams, context: Drawing
   const isCompact = viewport.heightPt < COMPACT_HEIGHT_PT;
   const hasThicknessDimension = params.wallHeightIn > 0 && !isCompact;
   const topPt = hasThicknessDimension ? DIMENSION_MARGIN_PT : PLAIN_MARGIN_PT;
-  const profile = createSectionProfile(params, viewport.heightPt - topPt - DIMENSION_MARGIN_PT);
+  // A section at a standard scale is measured on paper, so its wall is never shortened.
+  const availableHeightPt = viewport.scales
+    ? Infinity
+    : viewport.heightPt - topPt - DIMENSION_MARGIN_PT;
+  const profile = createSectionProfile(params, availableHeightPt);
   const { footingHalfWidthFt, footingTopY, wallHalfWidthFt, topY, hasWall } = profile;
 
   const steelItems = listSteelItems(params, profile, context);

@@ -7,7 +7,7 @@ import { getCornerBarLengthNm, getLapNm, type LapSettings } from '../rebar/laps'
 import { measureFoundation } from './foundationGeometry';
 
 export const CORNER_BARS_PER_HORIZONTAL_BAR = 2;
-const INTERIOR_FOOTING_BAR_COUNT = 2;
+export const INTERIOR_FOOTING_BAR_COUNT = 2;
 /** 3 in of cover under the hook and 1½ in at the top of the wall. */
 export const UPRIGHT_COVER_NM = convertInchesToNm(4.5);
 const HOOK_DIAMETER_COUNT = 16;

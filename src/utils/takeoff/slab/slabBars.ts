@@ -6,7 +6,7 @@ import { getCornerBarLengthNm, type LapSettings } from '../rebar/laps';
 import { measureSlab } from './slabGeometry';
 import { layOutSlabGrid } from './slabGrid';
 
-const EDGE_BAR_SIZE_WITHOUT_GRID: BarSize = '#4';
+export const EDGE_BAR_SIZE_WITHOUT_GRID: BarSize = '#4';
 
 function groupGridBars(params: SlabParams, barSize: BarSize, axis: Axis): BarSet[] {
   const role = axis === 'x' ? 'gridAlongX' : 'gridAlongY';
