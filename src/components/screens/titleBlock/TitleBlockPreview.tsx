@@ -81,7 +81,7 @@ export function TitleBlockPreview(): ReactElement {
             <Column flex={1}>
               <Text
                 variant="title"
-                numberOfLines={2}
+                numberOfLines={4}
                 style={{
                   color: company ? WHITE_PAPER.line : WHITE_PAPER.muted,
                   textTransform: 'uppercase',
@@ -90,7 +90,7 @@ export function TitleBlockPreview(): ReactElement {
                 {company || t('titleBlock.preview.company')}
               </Text>
               {licenseNumber !== '' && (
-                <Text variant="caption" numberOfLines={1} style={{ color: WHITE_PAPER.muted }}>
+                <Text variant="caption" numberOfLines={2} style={{ color: WHITE_PAPER.muted }}>
                   {t('titleBlock.preview.license', { licenseNumber })}
                 </Text>
               )}

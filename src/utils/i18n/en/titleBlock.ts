@@ -12,7 +12,7 @@ export const titleBlock = {
   },
   preview: {
     label: 'Title block preview',
-    company: 'Your company name',
+    company: 'Your company',
     logo: 'LOGO',
     license: 'License no. {{licenseNumber}}',
     drawnBy: 'DRAWN BY',
