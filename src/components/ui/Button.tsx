@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { CORNER_RADIUS, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'canvas';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -16,6 +16,7 @@ const VARIANT_COLORS: Record<
   secondary: { content: 'text', fill: 'surface', border: 'border' },
   destructive: { content: 'riskHigh', fill: 'riskHighFill' },
   text: { content: 'accentText' },
+  canvas: { content: 'canvasLine', fill: 'canvasTrack' },
 };
 
 interface ButtonProps {

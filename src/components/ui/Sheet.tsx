@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { IconButton } from './IconButton';
-import { ScreenContent } from './Screen';
+import { ScreenContent, ScreenFooter } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { SCREEN_MARGIN } from './theme';
@@ -22,10 +22,12 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
 }
 
 /** A modal panel at the bottom edge. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -54,7 +56,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </Text>
             <IconButton label={t('common.close')} icon={X} color="textMuted" onPress={onClose} />
           </Row>
-          <ScreenContent hasBottomInset>{children}</ScreenContent>
+          <ScreenContent hasBottomInset={!footer}>{children}</ScreenContent>
+          {footer && <ScreenFooter>{footer}</ScreenFooter>}
         </Panel>
       </KeyboardAvoidingView>
     </Modal>

@@ -19,7 +19,9 @@ interface PourHeroProps {
   onFigurePress: () => void;
   onWastePress: () => void;
   onSplitChange: (isSplitEvenly: boolean) => void;
-  /** Rendered as the last row, under a divider. */
+  /** Rendered at the bottom. */
+  action: ReactNode;
+  /** Rendered above `action`, under a divider. */
   children?: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function PourHero({
   onFigurePress,
   onWastePress,
   onSplitChange,
+  action,
   children,
 }: PourHeroProps): ReactElement {
   const { t } = useTranslation();
@@ -91,6 +94,7 @@ export function PourHero({
             <Row>{children}</Row>
           </>
         )}
+        {action}
       </Column>
     </CanvasPanel>
   );

@@ -11,6 +11,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useScaledWindowWidth } from '../../ui/useTextScale';
+import { DispatchButton } from './DispatchButton';
 import { OrderFigures } from './OrderFigures';
 import { PourDetailsLink } from './PourDetailsLink';
 import { TruckLoads } from './TruckLoads';
@@ -62,7 +63,7 @@ export function PourSchedule({
           />
         )}
       </Column>
-      {order.pours.map((pour) => {
+      {order.pours.map((pour, index) => {
         const { pourNumber } = pour;
         const volume = formatter.formatOrderedVolume(pour.orderedYd);
         const trucks = t('common.truckCount', { count: pour.truckCount });
@@ -96,6 +97,9 @@ export function PourSchedule({
               shortLoadYd={shortLoadYd}
               onSplitChange={(isSplitEvenly) => onSplitChange(pourNumber, isSplitEvenly)}
             />
+            <Column style={{ paddingVertical: 4 }}>
+              <DispatchButton job={job} pourNumber={pourNumber} isPrimary={index === 0} />
+            </Column>
           </Column>
         );
       })}

@@ -10,6 +10,7 @@ import { useOpenElement } from '../../shared/useOpenElement';
 import { useRequireEditable } from '../../shared/useRequireEditable';
 import { Banner } from '../../ui/Banner';
 import { AdviceNotices } from './AdviceNotices';
+import { BudgetCard } from './budget/BudgetCard';
 import { ElementQuantities } from './ElementQuantities';
 import { ElementsCard } from './ElementsCard';
 import { MaterialsCard } from './MaterialsCard';
@@ -41,6 +42,7 @@ export function QuantityCards({ job, takeoff }: { job: Job; takeoff: Takeoff }):
         />
       ))}
       <MaterialsCard elements={takeoff.elements} />
+      <BudgetCard job={job} takeoff={takeoff} />
       {job.elements.map((element, index) => {
         const elementTakeoff = takeoff.elements[index];
         return (

@@ -11,6 +11,7 @@ import { Screen, ScreenContent, ScreenFooter } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Column } from '../../ui/Stack';
 import { StatusView } from '../../ui/StatusView';
+import { EditActions } from './EditActions';
 import { ResultsActions } from './ResultsActions';
 import { TakeoffCards } from './TakeoffCards';
 import { UnfinishedNotices } from './UnfinishedNotices';
@@ -27,7 +28,9 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
 
   return (
     <Screen>
-      <ScreenHeader title={job?.name ?? t('results.title')} onBack={navigation.goBack} />
+      <ScreenHeader title={job?.name ?? t('results.title')} onBack={navigation.goBack}>
+        {job && job.elements.length > 0 && <EditActions job={job} onEditJob={openJobEditor} />}
+      </ScreenHeader>
       {job && (
         <>
           <ScreenContent>
@@ -46,7 +49,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
             )}
           </ScreenContent>
           {job.elements.length > 0 ? (
-            <ResultsActions job={job} onEditJob={openJobEditor} />
+            <ResultsActions job={job} />
           ) : (
             <ScreenFooter>
               <Button

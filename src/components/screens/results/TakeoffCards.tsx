@@ -10,6 +10,7 @@ import { calculateTakeoff } from '../../../utils/takeoff/calculateTakeoff';
 import type { RootNavigation } from '../../navigation/routes';
 import { useRequireEditable } from '../../shared/useRequireEditable';
 import { BagsCard } from './BagsCard';
+import { DispatchButton } from './DispatchButton';
 import { PourDetailsLink } from './PourDetailsLink';
 import { PourHero } from './PourHero';
 import { PourSchedule } from './PourSchedule';
@@ -58,6 +59,7 @@ export function TakeoffCards({ job }: { job: Job }): ReactElement {
           onFigurePress={() => setWorkingPourNumber(singlePour.pourNumber)}
           onWastePress={() => openWaste(singlePour.pourNumber)}
           onSplitChange={(isSplitEvenly) => changeSplit(singlePour.pourNumber, isSplitEvenly)}
+          action={<DispatchButton isPrimary job={job} pourNumber={singlePour.pourNumber} />}
         >
           {hasPourControls(job) && (
             <PourDetailsLink

@@ -1,1 +1,23 @@
-export const planSheet = {} as const;
+export const planSheet = {
+  title: 'Plan sheet',
+  drawing: 'Plan sheet of {{name}}',
+  watermarkedDrawing: 'Plan sheet of {{name}}, with a watermark',
+  position: 'Sheet {{sheetNumber}} of {{sheetCount}}',
+  previous: 'Previous sheet',
+  next: 'Next sheet',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  zoomPercent: 'Zoom {{percent}}',
+  paperStyle: { label: 'Paper color', blueprint: 'Blueprint', white: 'White' },
+  paperSize: { label: 'Paper size', letter: 'Letter', tabloid: '11 × 17' },
+  titleBlock: 'Title block',
+  upgrade: 'Pro: sections, your title block, no watermark',
+  shareImage: 'Share image',
+  imageFileName: 'sheet {{sheetNumber}}.png',
+  planPdf: 'PDF',
+  planDxf: 'DXF',
+  empty: {
+    title: 'Nothing to draw yet',
+    message: 'Add an element to the job. Each one gets its own sheet, to scale.',
+  },
+} as const;

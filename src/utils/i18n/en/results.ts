@@ -4,7 +4,18 @@ export const results = {
   changeSize: 'Change size',
   addMore: 'Add more',
   editJob: 'Edit job',
+  edit: 'Edit',
+  size: 'Size',
+  shareCard: 'Share card',
+  planSheet: 'Plan sheet',
+  export: 'Export',
   weather: 'Weather',
+  dispatch: {
+    send: 'Text order to dispatch',
+    sendPour: 'Text order to dispatch, {{name}}',
+    waiting_one: 'Finish {{name}} first, so the order isn’t short.',
+    waiting_other: 'Finish {{count}} elements first, so the order isn’t short.',
+  },
   labeledValue: '{{label}}: {{value}}',
   empty: {
     title: 'Nothing to order yet',
