@@ -19,6 +19,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { listPaidFeatures, PAID_FEATURES } from './paidFeatures';
 import { PaywallActions } from './PaywallActions';
 import { SubscriptionTerms } from './SubscriptionTerms';
+import { TrialTimeline } from './TrialTimeline';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +74,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         )
       }
     >
+      <SubscriptionTerms subscription={subscription} />
       {listPaidFeatures(openingFeature).map((feature) => (
         <DetailRow
           key={feature}
@@ -81,7 +83,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           description={t(`paywall.features.${feature}.description`)}
         />
       ))}
-      <SubscriptionTerms subscription={subscription} />
+      {(status === 'signedOut' || status === 'trialAvailable') && <TrialTimeline />}
     </BlueprintScreen>
   );
 }

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { SubscriptionSummary } from '../../shared/useSubscription';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { TrialTimeline } from './TrialTimeline';
 
-/** The course of the trial while it is on offer, and the account's current state afterwards. */
+/** The account's current state. Renders nothing while the trial is on offer. */
 export function SubscriptionTerms({
   subscription: { status, daysLeft, endDate },
 }: {
   subscription: SubscriptionSummary;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
-  if (status === 'signedOut' || status === 'trialAvailable') return <TrialTimeline />;
+  if (status === 'signedOut' || status === 'trialAvailable') return null;
 
   const values = { count: daysLeft, date: endDate };
   return (

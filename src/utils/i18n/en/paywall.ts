@@ -11,19 +11,19 @@ export const paywall = {
       headline: 'Hand the crew a real plan',
       pitch: 'Drawn to scale, with your name on it.',
       title: 'Full plan sheets',
-      description: 'Rebar sections, your title block and logo, and no watermark.',
+      description: 'Sections, your title block, no watermark.',
     },
     exports: {
       headline: 'Send it to anyone',
       pitch: 'A PDF for the crew. A DXF for the engineer.',
       title: 'PDF, DXF and spreadsheets',
-      description: 'Export the plan and the takeoff, or import a job file.',
+      description: 'Export plans and takeoffs. Import a job.',
     },
     budget: {
       headline: 'Know what it costs',
       pitch: 'Enter your prices once. Every job adds up.',
       title: 'Price book and budget',
-      description: 'Your supplier’s prices on what you order, to the cent.',
+      description: 'What each job’s materials cost, to the cent.',
     },
     forecast: {
       headline: 'Pick the right day',
