@@ -16,6 +16,7 @@ import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
 import { LastTruckScreen } from '../screens/lastTruck/LastTruckScreen';
 import { LocationScreen } from '../screens/location/LocationScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PlanSheetScreen } from '../screens/planSheet/PlanSheetScreen';
 import { PourScreen } from '../screens/pour/PourScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -66,6 +67,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CutList" component={CutListScreen} />
         <Stack.Screen name="Pour" component={PourScreen} />
         <Stack.Screen name="TitleBlock" component={TitleBlockScreen} />
+        <Stack.Screen name="PlanSheet" component={PlanSheetScreen} />
         <Stack.Screen name="LastTruck" component={LastTruckScreen} />
         <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
