@@ -1,13 +1,11 @@
+import fontkit from '@pdf-lib/fontkit';
 import { PDFHexString, type PDFDocument, type PDFRef } from 'pdf-lib';
 
 /** Barlow has no U+FFFD, so its lozenge stands in for a missing glyph. */
 const REPLACEMENT_MARK = '◊';
 const FIRST_PRINTABLE_CODE_POINT = 0x20;
-/** The last segment of a TrueType character map lists U+FFFF, which has no glyph. */
-const SENTINEL_CODE_POINT = 0xffff;
 /** Variation selectors, skin tones and joined parts, so that one emoji becomes one mark. */
-const EMOJI_MODIFIER_PATTERN =
-  /[\ufe0e\ufe0f]|\ud83c[\udffb-\udfff]|\u200d[\ud800-\udbff][\udc00-\udfff]|\u200d[\u2000-\u2bff]?/g;
+const EMOJI_MODIFIER_PATTERN = /\ufe0e|\ufe0f|[\u{1f3fb}-\u{1f3ff}]|\u200d[\u2000-\u{1faff}]?/gu;
 
 interface EncodedGlyph {
   hexCode: string;
@@ -28,20 +26,19 @@ export async function embedPageFont(
   fontBytes: Uint8Array,
 ): Promise<EmbeddedFont> {
   const font = await document.embedFont(fontBytes, { subset: true });
-  const codePoints = new Set(
-    font
-      .getCharacterSet()
-      .filter((code) => code >= FIRST_PRINTABLE_CODE_POINT && code !== SENTINEL_CODE_POINT),
-  );
+  const metrics = fontkit.create(fontBytes);
   const glyphByCharacter = new Map<string, EncodedGlyph>();
 
   function getGlyph(character: string): EncodedGlyph {
     const cachedGlyph = glyphByCharacter.get(character);
     if (cachedGlyph) return cachedGlyph;
-    const text = codePoints.has(character.codePointAt(0) ?? 0) ? character : REPLACEMENT_MARK;
+    const codePoint = character.codePointAt(0) ?? 0;
+    if (codePoint < FIRST_PRINTABLE_CODE_POINT || !metrics.hasGlyphForCodePoint(codePoint)) {
+      return getGlyph(REPLACEMENT_MARK);
+    }
     const glyph = {
-      hexCode: font.encodeText(text).asString(),
-      widthEm: font.widthOfTextAtSize(text, 1),
+      hexCode: font.encodeText(character).asString(),
+      widthEm: metrics.glyphForCodePoint(codePoint).advanceWidth / metrics.unitsPerEm,
     };
     glyphByCharacter.set(character, glyph);
     return glyph;

@@ -1,1 +1,56 @@
-export const report = {} as const;
+export const report = {
+  title: 'Takeoff report',
+  continued: '{{title}}, continued',
+  total: 'Total',
+  summary: {
+    trucks: 'Trucks',
+    rebar: 'Rebar',
+    partialBudget: 'Budget so far',
+  },
+  pours: {
+    pour: 'Pour',
+    date: '{{date, datetime(weekday: short; month: short; day: numeric; year: numeric)}}',
+    loads: 'Loads',
+    exact: 'Exact',
+    waste: 'Waste',
+    order: 'Order',
+  },
+  elements: {
+    title: 'Elements',
+    element: 'Element',
+    pour: 'Pour',
+    area: 'Area',
+    exact: 'Exact',
+    stepsDetail: 'Steps · rebar and forms not included',
+  },
+  materials: { item: 'Item', detail: 'Detail', quantity: 'Quantity' },
+  cutList: {
+    title: 'Cut list, {{barSize}} rebar',
+    sticks: 'Sticks',
+    stick: 'One stick, to scale',
+    cuts: 'Cut each into',
+    offcut: 'Offcut',
+    total: 'Total ({{byLength}} if every offcut is used)',
+  },
+  budget: {
+    item: 'Item',
+    quantity: 'Quantity',
+    price: 'Price',
+    cost: 'Cost',
+  },
+  notes: {
+    title: 'Notes',
+    rounding: 'Concrete is rounded up once per pour, not per element.',
+    notEngineered:
+      'Not stamped or engineered. Sizes, rebar and anchor bolts must follow the approved plans and the building department.',
+    grade: 'Rebar is Grade {{grade}}. Lengths include laps.',
+  },
+  footer: {
+    license: 'License no. {{licenseNumber}}',
+    job: 'Job',
+    preparedBy: 'Prepared by',
+    date: 'Date',
+    page: 'Page',
+    pageNumber: '{{pageNumber}} of {{pageCount}}',
+  },
+} as const;
