@@ -19,7 +19,12 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
-  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transform: {
+    // Jest evaluates CommonJS, in which `import()` throws.
+    '/src/utils/.+\\.ts$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    ...preset.transform,
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
