@@ -20,7 +20,6 @@ const context = {
   translate: t,
   formatter: createFormatter(t, 'imperial'),
   measureText,
-  locale: language,
 };
 
 /** A subscriber's export with default settings, no title block entries and no prices. */

@@ -1,5 +1,5 @@
-import type { DrawingContext } from '../drawing/drawing';
+import type { SheetContext } from '../drawing/sheet/sheetOptions';
 
-export type TextContext = Pick<DrawingContext, 'translate' | 'formatter'>;
+export type ExportContext = SheetContext;
 
-export type ExportContext = Omit<DrawingContext, 'viewport'>;
+export type TextContext = Pick<ExportContext, 'translate' | 'formatter'>;

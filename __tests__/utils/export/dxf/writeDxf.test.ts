@@ -18,6 +18,8 @@ const LABEL: Entity = {
   boxHeightPt: 20,
 };
 
+const LINE = { start: { x: 0, y: 0 }, end: { x: 30, y: 0 } };
+
 function createDrawing(...entities: Entity[]): Drawing {
   return { frame: FRAME, entities };
 }
@@ -47,4 +49,18 @@ test('a bulge is on the first vertex of its edge', () => {
 
 test('text height is in feet', () => {
   expect(parseEntities(createDrawing(LABEL))).toMatchObject([{ textHeight: 0.7 }]);
+});
+
+test('a dimension line is broken at its label', () => {
+  const drawing = createDrawing({ type: 'lineSet', layer: 'dimension', lines: [LINE] }, LABEL);
+  expect(parseEntities(drawing)).toMatchObject([
+    { vertices: [{ x: 0 }, { x: 10 }] },
+    { vertices: [{ x: 20 }, { x: 30 }] },
+    { type: 'TEXT' },
+  ]);
+});
+
+test('a bar stays whole under a label', () => {
+  const drawing = createDrawing({ type: 'lineSet', layer: 'rebar', lines: [LINE] }, LABEL);
+  expect(parseEntities(drawing)[0]).toMatchObject({ vertices: [{ x: 0 }, { x: 30 }] });
 });

@@ -30,6 +30,7 @@ export const DXF_LAYERS: Record<Layer, DxfLayer | null> = {
   rebar: REBAR,
   bar: REBAR,
   bolt: { name: 'BOLTS', color: COLOR.red, lineType: 'CONTINUOUS' },
+  joint: { name: 'JOINTS', color: COLOR.magenta, lineType: 'DASHED' },
   dimension: DIMENSIONS,
   extensionLine: DIMENSIONS,
   diagonal: { name: 'DIAGONALS', color: COLOR.gray, lineType: 'DASHED' },

@@ -1,6 +1,7 @@
 import type { Drawing } from '../../drawing/drawing';
 import { getPointBounds, type Bounds } from '../../geometry/bounds';
 import type { Point } from '../../geometry/point';
+import { breakLinesAtLabels } from './breakLinesAtLabels';
 import { getDrawingBounds } from './getDrawingBounds';
 import { writeGroup, writeInteger, writePoint, writeRecord } from './groups';
 import { DXF_LAYERS, type DxfLayer } from './layers';
@@ -41,7 +42,9 @@ function getExtents(placedDrawings: readonly PlacedDrawing[]): Bounds {
 
 function listUsedLayers(drawings: readonly Drawing[]): DxfLayer[] {
   const layers = drawings.flatMap(({ entities }) =>
-    entities.flatMap((entity) => DXF_LAYERS[entity.layer] ?? []),
+    entities
+      .filter((entity) => entity.type !== 'lineSet' || entity.lines.length > 0)
+      .flatMap((entity) => DXF_LAYERS[entity.layer] ?? []),
   );
   return [...new Set(layers)];
 }
@@ -57,7 +60,7 @@ function writeHeader({ minX, minY, maxX, maxY }: Bounds): string[] {
 
 function writeEntities({ drawing, offset }: PlacedDrawing): string[] {
   const placement = { offset, pointsPerFoot: drawing.frame.pointsPerFoot };
-  return drawing.entities.flatMap((entity) => {
+  return breakLinesAtLabels(drawing).entities.flatMap((entity) => {
     const layer = DXF_LAYERS[entity.layer];
     return layer ? writeEntity(entity, layer.name, placement) : [];
   });
