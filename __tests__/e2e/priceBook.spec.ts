@@ -5,6 +5,7 @@ import {
   enterPrice,
   getPriceField,
   listServerPrices,
+  openPricedResults,
   saveServerPrices,
   signInWithPrices,
 } from './support/priceBook';
@@ -12,7 +13,7 @@ import { createSlab, seedResults } from './support/results';
 import { expect, test } from './support/test';
 
 const CONCRETE = createPriceItem('concrete_yd', '165', 'yd3');
-const DRIVEWAY = { elements: [createSlab('Driveway', 30, 20)] };
+const DRIVEWAY = createSlab('Driveway', 30, 20);
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -62,8 +63,7 @@ test('an expired subscriber who taps a price gets the paywall', async ({ page })
 });
 
 test('a price added from the budget enters its total', async ({ page }) => {
-  await signInWithPrices(page, [CONCRETE]);
-  await seedResults(page, DRIVEWAY);
+  await openPricedResults(page, DRIVEWAY, [CONCRETE]);
   await enterPrice(page, /^Stakes: Not priced/, '1.25');
   await expect(
     page.getByRole('group', {
@@ -73,7 +73,7 @@ test('a price added from the budget enters its total', async ({ page }) => {
 });
 
 test('the locked budget opens the paywall', async ({ page }) => {
-  await seedResults(page, DRIVEWAY);
+  await seedResults(page, { elements: [DRIVEWAY] });
   await tapButton(page, 'Unlock the budget');
   await expect(page.getByText(/14-day free trial/).first()).toBeVisible();
 });

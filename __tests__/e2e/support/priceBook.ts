@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { AccountState } from '../../../dev/fakes/setAccountState';
-import type { PriceBook, PriceItem } from '../../../src/utils/api/generated/types.gen';
+import type { JobElement, PriceBook, PriceItem } from '../../../src/utils/api/generated/types.gen';
+import { createJob } from '../../../src/utils/job/createJob';
 import { createUniqueEmail, setSubscription, signIn } from './account';
 import { tapButton } from './actions';
-import { createUserHttp } from './savedJobs';
+import { createAccountWithJobs, createUserHttp, getJobRow } from './savedJobs';
 
 export async function openPriceBook(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Price book' }).tap();
@@ -34,6 +35,21 @@ export async function signInWithPrices(
   await openPriceBook(page);
   if (items.length > 0) await page.getByRole('button', { name: /: \$/ }).first().waitFor();
   return email;
+}
+
+/** Ends on the Results screen of a subscriber's saved job that holds `element`. */
+export async function openPricedResults(
+  page: Page,
+  element: JobElement,
+  items: PriceItem[],
+): Promise<void> {
+  const job = createJob(randomUUID(), element.name, { elements: [element] });
+  const email = await createAccountWithJobs([job]);
+  await saveServerPrices(email, items);
+  await signIn(page, { email });
+  await getJobRow(page, job.name).tap();
+  await tapButton(page, 'Results');
+  await page.getByRole('group', { name: /^Total.*: \$/ }).waitFor();
 }
 
 export function getPriceField(page: Page): Locator {

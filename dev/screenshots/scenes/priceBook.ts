@@ -4,11 +4,13 @@ import { tapButton } from '../../../__tests__/e2e/support/actions';
 import {
   enterPrice,
   openPriceBook,
+  openPricedResults,
   signInWithPrices,
 } from '../../../__tests__/e2e/support/priceBook';
 import { createSlab, seedResults } from '../../../__tests__/e2e/support/results';
 import { createPriceItem } from '../../../__tests__/fixtures/priceItems';
 
+const DRIVEWAY = createSlab('Driveway', 40, 22, { barSize: '#4' });
 const PRICES = [
   createPriceItem('concrete_yd', '165', 'yd3'),
   createPriceItem('short_load_fee', '120', 'shortLoad'),
@@ -20,7 +22,6 @@ const PRICES = [
 ];
 
 async function scrollToBudget(page: Page): Promise<void> {
-  await seedResults(page, { elements: [createSlab('Driveway', 40, 22, { barSize: '#4' })] });
   await page
     .getByRole('heading', { name: 'Material budget' })
     .evaluate((heading) => heading.scrollIntoView());
@@ -54,10 +55,11 @@ export async function showOtherItem(page: Page): Promise<void> {
 }
 
 export async function showBudget(page: Page): Promise<void> {
-  await signInWithPrices(page, PRICES);
+  await openPricedResults(page, DRIVEWAY, PRICES);
   await scrollToBudget(page);
 }
 
 export async function showLockedBudget(page: Page): Promise<void> {
+  await seedResults(page, { elements: [DRIVEWAY] });
   await scrollToBudget(page);
 }

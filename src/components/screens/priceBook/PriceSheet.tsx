@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -115,7 +115,7 @@ export function PriceSheet({ target, onDelete, onClose }: PriceSheetProps): Reac
       {item && onDelete && (
         <Button
           variant="destructive"
-          icon={Trash2}
+          icon={Trash}
           label={t('priceBook.editor.delete')}
           onPress={() => onDelete(item.id)}
         />
