@@ -12,6 +12,7 @@ interface StandardScale {
 
 const POINTS_PER_INCH = 72;
 const ARCHITECTURAL_INCHES_PER_FOOT = [
+  6,
   3,
   1.5,
   1,

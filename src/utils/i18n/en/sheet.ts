@@ -40,6 +40,7 @@ export const sheet = {
     interiorFooting: '{{width}} × {{depth}} × {{length}} interior footing',
     flight_one: 'Flight {{flightNumber}}: {{count}} riser at {{riser}}',
     flight_other: 'Flight {{flightNumber}}: {{count}} risers at {{riser}}',
+    up: 'UP',
     treads: '{{count}} at {{tread}} = {{length}}',
   },
   quantities: {

@@ -23,7 +23,7 @@ const MARK_RADIUS_PT = 13;
 const MARK_FONT_SIZE_PT = 16;
 const MARK_RATIOS = [0.7, 0.3, 0.85, 0.15, 0.5];
 const MARK_DISTANCES_PT = [34, 54];
-const MARK_OVERSHOOT_PT = 10;
+const MARK_OVERSHOOT_PT = 14;
 
 /** Places `label` at the end of a leader from `anchor`, as near to `direction` as there is room. */
 export function drawLeaderLabel(

@@ -22,7 +22,8 @@ import { drawContour, drawEdge } from '../../outlines';
 import { listPolylineEdges } from '../../polylineEdges';
 import { getInteriorFootingTargetId } from '../../targetIds';
 import { drawEdgeCallout, drawSectionMark, type Annotator, type SectionCut } from './callouts';
-import { drawDiagonals, drawOutlineDimensions, PLAN_MARGINS } from './dimensionStrings';
+import { PLAN_MARGINS } from './dimensionStrings';
+import { drawDiagonals, drawOutlineDimensions } from './outlineDimensions';
 import { drawBolts, drawCornerBars, drawDot } from './planSteel';
 
 /** The outside face of the wall, with the inside to the left of travel. */

@@ -15,12 +15,8 @@ import { drawContour, drawCutouts, drawEdge, drawFill } from '../../outlines';
 import { listPolylineEdges } from '../../polylineEdges';
 import { drawThickenedEdges } from '../../slab/thickenedEdges';
 import { drawSectionMark, type Annotator, type SectionCut } from './callouts';
-import {
-  drawDiagonals,
-  drawOutlineDimensions,
-  drawOverallDimensions,
-  PLAN_MARGINS,
-} from './dimensionStrings';
+import { PLAN_MARGINS } from './dimensionStrings';
+import { drawDiagonals, drawOutlineDimensions, drawOverallDimensions } from './outlineDimensions';
 import { drawBolts, drawCornerBars } from './planSteel';
 import { drawCutoutDimensions, drawSlabCallouts } from './slabCallouts';
 
@@ -78,13 +74,15 @@ export function drawSlabSheetPlan(
 ): Drawing {
   const edges = listEdges(params);
   const frame = fitFrame(getContourBounds(params), context.viewport, PLAN_MARGINS);
+  const { boltCount } = calculateSlabMaterials(params);
+  const boltLines = boltCount > 0 ? listThickEdgeLines(params, BOLT_INSET_RATIO) : [];
   const obstacles = [
+    ...boltLines,
     ...edges,
     ...params.cutouts.flatMap(listEdges),
     ...listThickEdgeLines(params, 1),
   ];
   const annotator = { layout: createAnnotationLayout(frame, obstacles), context };
-  const { boltCount } = calculateSlabMaterials(params);
   return {
     frame,
     entities: [
@@ -95,7 +93,7 @@ export function drawSlabSheetPlan(
       ...drawThickenedEdges(params, Infinity),
       ...drawOutline(params),
       ...drawCutouts(params.cutouts, 'outline'),
-      ...drawBolts(listThickEdgeLines(params, BOLT_INSET_RATIO), boltCount, frame.pointsPerFoot),
+      ...drawBolts(boltLines, boltCount, frame.pointsPerFoot),
       ...drawDimensions(params, annotator),
       ...cuts.flatMap(({ mark, partIndex }) => {
         const edge = edges[partIndex];

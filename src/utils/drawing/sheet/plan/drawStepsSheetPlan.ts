@@ -6,8 +6,10 @@ import type { LineSegment } from '../../../geometry/point';
 import { createRectangleContour } from '../../../geometry/shapes';
 import { createAnnotationLayout } from '../../annotationLayout';
 import type { Side } from '../../dimensions';
+import { HORIZONTAL } from '../../directions';
 import type { Drawing, DrawingContext, Entity } from '../../drawing';
 import { fitFrame } from '../../frame';
+import { createLabel, placeLabel } from '../../labels';
 import { drawContour, drawFill } from '../../outlines';
 import { measureFlight } from '../../steps/flightProfile';
 import { drawCallout, drawSectionMark, type Annotator, type SectionCut } from './callouts';
@@ -26,6 +28,9 @@ interface PlacedFlight {
 
 /** The space between flights, as a fraction of the largest side of any. */
 const GAP_RATIO = 0.6;
+const ARROW_HEAD_PT = 10;
+/** The position of the arrow across its flight, clear of the section mark. */
+const ARROW_WIDTH_RATIO = 0.4;
 
 /** A job stores no flight positions, so the flights stand in a grid, in reading order. */
 function placeFlights(flights: readonly Flight[]): PlacedFlight[] {
@@ -118,6 +123,22 @@ function drawFlightLabel(
   );
 }
 
+/** The arrow from the first tread to the last that shows which way the flight rises. */
+function drawUpArrow({ flight, contour }: PlacedFlight, { layout, context }: Annotator): Entity[] {
+  const { minX, minY } = getContourBounds(contour);
+  const { treadFt, runFt } = measureFlight(flight);
+  const headFt = ARROW_HEAD_PT / layout.pointsPerFoot;
+  const tail = { x: minX + flight.widthFt * ARROW_WIDTH_RATIO, y: minY + treadFt / 2 };
+  const tip = { x: tail.x, y: minY + runFt };
+  const barbs = [-1, 1].map((sign) => ({ x: tip.x + (sign * headFt) / 3, y: tip.y - headFt }));
+  const lines = [tail, ...barbs].map((start) => ({ start, end: tip }));
+  const label = createLabel({ text: context.translate('sheet.labels.up'), layer: 'note' }, context);
+  return [
+    { type: 'lineSet', layer: 'note', lines },
+    ...layout.reserveFirstFit([placeLabel(label, tail, HORIZONTAL, layout.pointsPerFoot)]),
+  ];
+}
+
 export function drawStepsSheetPlan(
   params: StepsParams,
   cuts: readonly SectionCut[],
@@ -133,7 +154,7 @@ export function drawStepsSheetPlan(
     entities: [
       ...flights.flatMap(drawFlight),
       ...flights.flatMap((flight) => drawFlightDimensions(flight, annotator)),
-      ...flights.flatMap((flight, flightIndex) => drawFlightLabel(flight, flightIndex, annotator)),
+      ...flights.flatMap((flight) => drawUpArrow(flight, annotator)),
       ...cuts.flatMap(({ mark, partIndex }) => {
         const placed = flights[partIndex];
         if (!placed) return [];
@@ -141,6 +162,7 @@ export function drawStepsSheetPlan(
         const firstRiser = createEdge({ x: minX, y: minY }, { x: maxX, y: minY });
         return drawSectionMark(mark, firstRiser, maxY - minY, annotator);
       }),
+      ...flights.flatMap((flight, flightIndex) => drawFlightLabel(flight, flightIndex, annotator)),
     ],
   };
 }

@@ -96,7 +96,7 @@ export function drawCutoutDimensions(
       minNm - span.startNm <= span.endNm - maxNm
         ? { startNm: span.startNm, endNm: minNm }
         : { startNm: maxNm, endNm: span.endNm };
-    return drawInteriorDimension(createAxisSegment(axis, offsetNm, gap), annotator);
+    return drawInteriorDimension(createAxisSegment(axis, offsetNm, gap), 0, annotator);
   }
 
   const length = formatter.formatPlanLength(maxX - minX);
