@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Column, Row } from '../../ui/Stack';
@@ -11,7 +12,7 @@ interface AmountRowProps {
   detail: string;
   /** Null shows "Not priced" and "Add price". */
   amount: string | null;
-  children?: ReactNode;
+  warning?: string;
   onPress: () => void;
 }
 
@@ -20,11 +21,11 @@ export function AmountRow({
   title,
   detail,
   amount,
-  children,
+  warning,
   onPress,
 }: AmountRowProps): ReactElement {
   const { t } = useTranslation();
-  const value = `${amount ?? t('budget.notPriced')}, ${detail}`;
+  const value = [amount ?? t('budget.notPriced'), detail, warning].filter(Boolean).join(', ');
 
   return (
     <ListRow
@@ -50,7 +51,7 @@ export function AmountRow({
         )
       }
     >
-      {children}
+      {warning && <Badge tone="warning" label={warning} />}
     </ListRow>
   );
 }

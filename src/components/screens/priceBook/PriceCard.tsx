@@ -7,7 +7,6 @@ import {
   getDisplayPrice,
   type PriceTarget,
 } from '../../../utils/budget/priceForm';
-import { Badge } from '../../ui/Badge';
 import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { AmountRow } from './AmountRow';
@@ -33,9 +32,8 @@ export function PriceCard({ entries, onSelect }: PriceCardProps): ReactElement {
             detail={t(`priceBook.per.${unit}`)}
             amount={item && formatPrice(getDisplayPrice(item, unitSystem).price)}
             onPress={() => onSelect(entry)}
-          >
-            {isDuplicate && <Badge tone="warning" label={t('priceBook.duplicate')} />}
-          </AmountRow>
+            warning={isDuplicate ? t('priceBook.duplicate') : undefined}
+          />
         );
       })}
     </ListCard>

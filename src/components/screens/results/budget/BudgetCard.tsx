@@ -35,6 +35,7 @@ export function BudgetCard({ job, takeoff }: { job: Job; takeoff: Takeoff }): Re
       <SectionTitle>{t('budget.title')}</SectionTitle>
       {isPaid ? (
         <ListCard>
+          <BudgetTotal budget={budget} />
           {budget.lines.map((line) => {
             const { title, detail, amount } = describeBudgetLine(line, context);
             return (
@@ -47,7 +48,6 @@ export function BudgetCard({ job, takeoff }: { job: Job; takeoff: Takeoff }): Re
               />
             );
           })}
-          <BudgetTotal budget={budget} />
         </ListCard>
       ) : (
         <LockedBudget budget={budget} />
