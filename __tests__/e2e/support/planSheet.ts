@@ -9,7 +9,7 @@ const PNG_HEIGHT_OFFSET = 20;
 
 /** Enters a 30 × 20 ft slab and ends on Results. With `state`, signs in first. */
 export async function openSlabResults(page: Page, state?: AccountState): Promise<void> {
-  await page.goto('/');
+  if (page.url() === 'about:blank') await page.goto('/');
   if (state) await signIn(page, { state });
   await tapButton(page, 'Slab');
   await pressKeys(page, '3', '0', 'Next', '2', '0');

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { signIn } from '../../../__tests__/e2e/support/account';
 import { tapButton } from '../../../__tests__/e2e/support/actions';
 import { setShareResult } from '../../../__tests__/e2e/support/files';
-import { getPlanSheet } from '../../../__tests__/e2e/support/planSheet';
+import { getPlanSheet, openSlabResults } from '../../../__tests__/e2e/support/planSheet';
 import { seedRanch } from '../../../__tests__/e2e/support/pours';
 
 export async function showFree(page: Page): Promise<void> {
@@ -12,8 +11,9 @@ export async function showFree(page: Page): Promise<void> {
 }
 
 export async function showPaid(page: Page): Promise<void> {
-  await signIn(page, { state: 'pro' });
-  await showFree(page);
+  await openSlabResults(page, 'pro');
+  await tapButton(page, 'Plan sheet');
+  await getPlanSheet(page).waitFor();
 }
 
 export async function showZoomedWhitePaper(page: Page): Promise<void> {

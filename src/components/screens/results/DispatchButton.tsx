@@ -37,7 +37,7 @@ export function DispatchButton({ job, pourNumber, isPrimary }: DispatchButtonPro
   return (
     <Column gap={8}>
       <Button
-        variant={isPrimary ? 'primary' : 'canvas'}
+        variant={isPrimary && !firstDraft ? 'primary' : 'canvas'}
         icon={MessageSquareText}
         label={t('results.dispatch.send')}
         accessibilityLabel={t('results.dispatch.sendPour', {
