@@ -80,7 +80,11 @@ const rules = [
   {
     name: 'pure-utils-import-only-i18n-types',
     from: { path: `^src/utils/(${Object.keys(PURE_IMPORTS).join('|')})/` },
-    to: { path: '^src/utils/i18n/', dependencyTypesNot: ['type-only'] },
+    to: {
+      path: '^src/utils/i18n/',
+      pathNot: '/calendarDate\\.ts$',
+      dependencyTypesNot: ['type-only'],
+    },
   },
   {
     name: 'pure-utils-import-no-react',
