@@ -7,7 +7,7 @@ import { deleteAccount, signOut } from '../../../src/state/session/sessionThunks
 import { EDIT_DELAY_MS } from '../../../src/state/sync/createSyncScheduler';
 import { startBackgroundSync } from '../../../src/state/sync/startBackgroundSync';
 import { selectUnsentCount } from '../../../src/state/sync/syncSelectors';
-import { syncJobs } from '../../../src/state/sync/syncThunks';
+import { syncAccountData } from '../../../src/state/sync/syncThunks';
 import { undoLastRemoval } from '../../../src/state/undo/undoThunks';
 import type { PriceItem } from '../../../src/utils/api/generated/types.gen';
 import { waitForWrites } from '../support/stateFixtures';
@@ -136,7 +136,7 @@ test('a sync at the user’s request repeats a rejected change', async () => {
   const { server, first } = await createPhonesWithUnsentPump();
   server.injectFault('PUT /pricebook', REJECTION);
   await first.runSync();
-  await first.store.dispatch(syncJobs());
+  await first.store.dispatch(syncAccountData());
   expect(selectUnsentCount(first.store.getState())).toBe(0);
 });
 

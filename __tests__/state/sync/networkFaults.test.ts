@@ -1,6 +1,6 @@
 import { deleteJob } from '../../../src/state/jobs/jobThunks';
 import { selectUnsentCount } from '../../../src/state/sync/syncSelectors';
-import { syncJobs } from '../../../src/state/sync/syncThunks';
+import { syncAccountData } from '../../../src/state/sync/syncThunks';
 import { ANA_EMAIL, createPhone, listSaveRequests, listServerNames } from '../support/syncFixtures';
 
 describe('saves made offline', () => {
@@ -112,7 +112,7 @@ describe('a rejected job', () => {
 
   it('is sent again when the user refreshes', async () => {
     const phone = await rejectFirstJob();
-    await phone.store.dispatch(syncJobs());
+    await phone.store.dispatch(syncAccountData());
     expect(listServerNames(phone.server)).toEqual(['Walk', 'Patio']);
   });
 });

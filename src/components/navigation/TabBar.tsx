@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import Receipt from 'lucide-react-native/icons/receipt';
+import Tag from 'lucide-react-native/icons/tag';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 
 const TABS = [
   { name: 'Jobs', labelKey: 'jobs.title', icon: HardHat },
-  { name: 'PriceBook', labelKey: 'priceBook.title', icon: Receipt },
+  { name: 'PriceBook', labelKey: 'priceBook.title', icon: Tag },
   { name: 'Settings', labelKey: 'settings.title', icon: Settings },
 ] as const;
 

@@ -45,7 +45,7 @@ export function syncInBackground(): AppThunk<Promise<SyncResult>> {
 }
 
 /** Syncs at the user's request, which also repeats changes that the server rejected. */
-export function syncJobs(): AppThunk<Promise<SyncResult>> {
+export function syncAccountData(): AppThunk<Promise<SyncResult>> {
   return (dispatch, getState, { requestSyncCycle }) => {
     const userId = selectUserId(getState());
     if (userId !== null) dispatch(rejectionsCleared(userId));

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { startJob } from '../../../state/jobs/jobThunks';
 import { selectIsOnline, selectIsSessionExpired } from '../../../state/session/sessionSelectors';
 import { selectHasPullFailed, selectIsFirstPullPending } from '../../../state/sync/syncSelectors';
-import { syncJobs } from '../../../state/sync/syncThunks';
+import { syncAccountData } from '../../../state/sync/syncThunks';
 import type { JobElement } from '../../../utils/api/generated/types.gen';
 import type { RootNavigation } from '../../navigation/routes';
 import { ElementShortcuts } from '../../shared/ElementShortcuts';
@@ -67,7 +67,7 @@ export function JobsScreen(): ReactElement {
 
   async function refreshJobs(): Promise<void> {
     setIsRefreshing(true);
-    await dispatch(syncJobs());
+    await dispatch(syncAccountData());
     setIsRefreshing(false);
   }
 

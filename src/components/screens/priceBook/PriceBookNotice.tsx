@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectIsPriceBookRejected } from '../../../state/priceBook/priceBookSelectors';
 import { selectIsOnline, selectIsPaid } from '../../../state/session/sessionSelectors';
 import { selectHasPullFailed } from '../../../state/sync/syncSelectors';
-import { syncJobs } from '../../../state/sync/syncThunks';
+import { syncAccountData } from '../../../state/sync/syncThunks';
 import { Banner } from '../../ui/Banner';
 
 export function PriceBookNotice({ onSubscribe }: { onSubscribe: () => void }): ReactElement | null {
@@ -33,7 +33,7 @@ export function PriceBookNotice({ onSubscribe }: { onSubscribe: () => void }): R
     <Banner
       tone="error"
       message={t(isRejected ? 'priceBook.notices.rejected' : 'priceBook.notices.syncFailed')}
-      actions={[{ label: t('common.retry'), onPress: () => void dispatch(syncJobs()) }]}
+      actions={[{ label: t('common.retry'), onPress: () => void dispatch(syncAccountData()) }]}
     />
   );
 }

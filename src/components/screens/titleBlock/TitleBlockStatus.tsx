@@ -3,7 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { syncJobs } from '../../../state/sync/syncThunks';
+import { syncAccountData } from '../../../state/sync/syncThunks';
 import {
   selectLogo,
   selectTitleBlock,
@@ -30,7 +30,7 @@ export function TitleBlockStatus(): ReactElement {
       <Banner
         tone="error"
         message={t('titleBlock.status.rejected')}
-        actions={[{ label: t('common.retry'), onPress: () => void dispatch(syncJobs()) }]}
+        actions={[{ label: t('common.retry'), onPress: () => void dispatch(syncAccountData()) }]}
       />
     );
   }
