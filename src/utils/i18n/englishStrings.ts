@@ -23,6 +23,7 @@ import { settings } from './en/settings';
 import { share } from './en/share';
 import { sheet } from './en/sheet';
 import { signIn } from './en/signIn';
+import { sketchPad } from './en/sketchPad';
 import { slabEditor } from './en/slabEditor';
 import { startup } from './en/startup';
 import { stepsEditor } from './en/stepsEditor';
@@ -58,6 +59,7 @@ export const englishStrings = {
   share,
   sheet,
   signIn,
+  sketchPad,
   slabEditor,
   startup,
   stepsEditor,
