@@ -111,6 +111,14 @@ describe('a rejected file', () => {
     );
   });
 
+  test('a longitude without a latitude names the missing field', () => {
+    expect(getFailureMessage(writeJobJson({ ...JOB, lat: null, lon: -116.2 }))).toContain('(lat)');
+  });
+
+  test('a latitude without a longitude names the missing field', () => {
+    expect(getFailureMessage(writeJobJson({ ...JOB, lat: 43.6, lon: null }))).toContain('(lon)');
+  });
+
   test('a pour that is listed twice is named by its path', () => {
     const pours = [getPourDetails([], 1), getPourDetails([], 1)];
     expect(getFailureMessage(writeJobJson({ ...JOB, pours }))).toContain('(pours.1.pourNumber)');

@@ -41,6 +41,11 @@ function orientElement(element: JobElement): JobElement {
   return element.type === 'slab' ? { ...element, params: orientSlab(element.params) } : element;
 }
 
+function findMissingCoordinate({ lat, lon }: Job): ImportFailure | undefined {
+  if ((lat === null) === (lon === null)) return undefined;
+  return { reason: 'invalidField', path: lat === null ? 'lat' : 'lon' };
+}
+
 function findDuplicatePour({ pours }: Job): ImportFailure | undefined {
   const pourNumbers = pours.map(({ pourNumber }) => pourNumber);
   const index = pourNumbers.findIndex((value, pourIndex) => pourNumbers.indexOf(value) < pourIndex);
@@ -69,7 +74,8 @@ function importJobDocument(document: unknown, generateId: () => string): ImportR
   if (data.elements.length > MAX_ELEMENT_COUNT) {
     return createFailure({ reason: 'tooManyElements', limit: MAX_ELEMENT_COUNT });
   }
-  const failure = findDuplicatePour(data) ?? findInvalidElement(data);
+  const failure =
+    findMissingCoordinate(data) ?? findDuplicatePour(data) ?? findInvalidElement(data);
   if (failure) return createFailure(failure);
 
   const job = {
