@@ -51,3 +51,14 @@ test('draws every counted upright', () => {
     ),
   );
 });
+
+test('draws no dashed wall on a footing without a wall', () => {
+  const drawing = drawFirstElement(getCaseJob('Trench footing only'));
+  expect(listLayerEntities(drawing, 'hidden')).toEqual([]);
+});
+
+test('draws a footing without a wall from the dimensioned line', () => {
+  const drawing = drawFirstElement(getCaseJob('Trench footing only'));
+  const outline = [0, 0, 16 / 12, 16 / 12].map((y) => ({ y: expect.closeTo(y) }));
+  expect(listLayerEntities(drawing, 'outline')).toMatchObject([{ contour: { outline } }]);
+});

@@ -22,6 +22,12 @@ function listOutlines({ entities }: IDxf): IPolylineEntity[] {
   );
 }
 
+function listConcreteLayers({ entities }: IDxf): string[] {
+  return entities
+    .filter(({ type, layer }) => type === 'POLYLINE' && layer !== 'REBAR')
+    .map(({ layer }) => layer);
+}
+
 function listTexts({ entities }: IDxf): string[] {
   return entities
     .filter((entity): entity is ITextEntity => entity.type === 'TEXT')
@@ -62,6 +68,15 @@ test('walls, footings, rebar, bolts and dimensions have their own layers', () =>
   expect(layers).toEqual(
     expect.arrayContaining(['OUTLINE', 'WALLS', 'FOOTINGS', 'REBAR', 'BOLTS', 'DIMENSIONS']),
   );
+});
+
+test('each face of a wall and of its footing is written once', () => {
+  const layers = listConcreteLayers(parsePlan(getCaseJob('Foundation 40 x 28')));
+  expect(layers).toEqual(['FOOTINGS', 'FOOTINGS', 'WALLS', 'WALLS']);
+});
+
+test('a footing without a wall is one polyline on FOOTINGS', () => {
+  expect(listConcreteLayers(parsePlan(getCaseJob('Trench footing only')))).toEqual(['FOOTINGS']);
 });
 
 test.each(CASE_JOBS)('"$name" uses exactly the layers that it declares', (job) => {

@@ -73,6 +73,7 @@ export function listNotes(
   );
   const hasInteriorFootings =
     element.type === 'foundation' && element.params.interiorFootings.length > 0;
+  const isFootingOnly = element.type === 'foundation' && element.params.wallHeightIn === 0;
   return [
     translate('sheet.notes.notEngineered'),
     translate('sheet.notes.followPlans'),
@@ -80,7 +81,7 @@ export function listNotes(
     seismicCategory
       ? translate('sheet.notes.seismic', { category: seismicCategory })
       : translate('sheet.notes.seismicUnavailable'),
-    translate(`sheet.notes.${element.type}`),
+    translate(isFootingOnly ? 'sheet.notes.slab' : `sheet.notes.${element.type}`),
     ...(hasInteriorFootings ? [translate('sheet.notes.interiorFootings')] : []),
   ];
 }

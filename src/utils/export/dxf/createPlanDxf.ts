@@ -1,5 +1,5 @@
-import type { Job } from '../../api/generated/types.gen';
-import type { Drawing, TextEntity } from '../../drawing/drawing';
+import type { Job, JobElement } from '../../api/generated/types.gen';
+import type { Drawing, Layer, TextEntity } from '../../drawing/drawing';
 import { drawElementPlan } from '../../drawing/sheet/drawElementPlan';
 import type { ExportContext } from '../exportContext';
 import { getDrawingBounds } from './getDrawingBounds';
@@ -30,6 +30,16 @@ function addCaption(drawing: Drawing, lines: string[], { measureText }: ExportCo
   return { ...drawing, entities: [...drawing.entities, ...caption] };
 }
 
+/** A foundation's outline is its wall or, without one, its footing; each has its own DXF layer. */
+function assignOutlineLayer(drawing: Drawing, element: JobElement): Drawing {
+  if (element.type !== 'foundation') return drawing;
+  const layer: Layer = element.params.wallHeightIn > 0 ? 'wall' : 'hidden';
+  const entities = drawing.entities.map((entity) =>
+    entity.layer === 'outline' ? { ...entity, layer } : entity,
+  );
+  return { ...drawing, entities };
+}
+
 /** Each plan's caption states the units, because many importers ignore `$INSUNITS`. */
 export function createPlanDxf(job: Job, company: string, context: ExportContext): string {
   const notes = [
@@ -39,8 +49,9 @@ export function createPlanDxf(job: Job, company: string, context: ExportContext)
     context.translate('exportFile.dxf.disclaimer'),
   ].filter(Boolean);
   return writeDxf(
-    job.elements.map((element) =>
-      addCaption(drawElementPlan(element, job, context), [element.name, ...notes], context),
-    ),
+    job.elements.map((element) => {
+      const plan = assignOutlineLayer(drawElementPlan(element, job, context), element);
+      return addCaption(plan, [element.name, ...notes], context);
+    }),
   );
 }

@@ -26,7 +26,7 @@ import { PLAN_MARGINS } from './dimensionStrings';
 import { drawDiagonals, drawOutlineDimensions } from './outlineDimensions';
 import { drawBolts, drawCornerBars, drawDot } from './planSteel';
 
-/** The outside face of the wall, with the inside to the left of travel. */
+/** The outside face of the wall, or of a footing without one. The inside is left of travel. */
 interface Face {
   points: Point[];
   isClosed: boolean;
@@ -44,6 +44,11 @@ function traceFace(params: FoundationParams): Face {
   if (!isClosed) return { points: [...points, ...runs.slice(-1).map(({ end }) => end)], isClosed };
   const isClockwise = measureSignedAreaSqNm({ outline: points, arcs: [] }).lt(0);
   return { points: isClockwise ? points.reverse() : points, isClosed };
+}
+
+function getThicknessFt(params: FoundationParams): number {
+  const thicknessIn = params.wallHeightIn > 0 ? params.wallThicknessIn : params.footingWidthIn;
+  return thicknessIn / INCHES_PER_FOOT;
 }
 
 function listInsetEdges({ points, isClosed }: Face, insetFt: number): Edge[] {
@@ -72,10 +77,7 @@ function drawRebar(
   pointsPerFoot: number,
 ): Entity[] {
   if (params.barSize === null) return [];
-  const barEdges = listInsetEdges(
-    face,
-    (params.wallThicknessIn / INCHES_PER_FOOT) * BAR_INSET_RATIO,
-  );
+  const barEdges = listInsetEdges(face, getThicknessFt(params) * BAR_INSET_RATIO);
   const faceEdges = listInsetEdges(face, 0);
   const legLengthFt = convertNmToFeet(getCornerBarLengthNm(params.barSize, laps)) / 2;
   const horizontals = [
@@ -153,13 +155,13 @@ export function drawFoundationSheetPlan(
 ): Drawing {
   const face = traceFace(params);
   const hasWall = params.wallHeightIn > 0;
-  const thicknessFt = params.wallThicknessIn / INCHES_PER_FOOT;
+  const thicknessFt = getThicknessFt(params);
   const projectionFt = (params.footingWidthIn / INCHES_PER_FOOT - thicknessFt) / 2;
   const footingInsetFt = thicknessFt + projectionFt;
   const createContours = (outlines: Point[][]): Contour[] =>
     outlines.map((outline) => ({ outline, arcs: [] }));
   const footing = createContours(listStripOutlines(face, -projectionFt, footingInsetFt));
-  const wall = createContours(listStripOutlines(face, 0, thicknessFt));
+  const wall = hasWall ? createContours(listStripOutlines(face, 0, thicknessFt)) : [];
   const bounds = getPointBounds([...footing, ...wall].flatMap(({ outline }) => outline));
   const frame = fitFrame(bounds, context.viewport, PLAN_MARGINS);
   const { pointsPerFoot } = frame;
@@ -185,10 +187,10 @@ export function drawFoundationSheetPlan(
   return {
     frame,
     entities: [
-      { type: 'region', layer: hasWall ? 'wall' : 'concrete', contours: hasWall ? wall : footing },
+      { type: 'region', layer: 'concrete', contours: hasWall ? wall : footing },
       ...footing.map((contour) => drawContour(contour, hasWall ? 'hidden' : 'outline')),
       ...interiorFootings,
-      ...wall.map((contour) => drawContour(contour, hasWall ? 'outline' : 'hidden')),
+      ...wall.map((contour) => drawContour(contour, 'outline')),
       ...drawRebar(params, face, laps, pointsPerFoot),
       ...(params.barSize === null ? [] : interiorFootings.flatMap(drawInteriorBars)),
       ...drawBolts(listInsetEdges(face, thicknessFt * BOLT_INSET_RATIO), boltCount, pointsPerFoot),
