@@ -15,13 +15,15 @@ export type TabParamList = {
 export type JobDetailsField = 'waste' | 'truck' | 'rebar' | 'mix';
 
 /** A feature that needs a trial or a subscription. Each has an entry in the paywall's table. */
-export type PaidFeature = 'savedJobs' | 'forecast' | 'planSheets' | 'exports' | 'budget';
+export type PaidFeature =
+  'savedJobs' | 'forecast' | 'planSheets' | 'exports' | 'budget' | 'sketchPad';
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   JobEditor: { jobId: string };
   JobDetails: { jobId: string; field?: JobDetailsField };
   ElementEditor: { elementId: string; isShortcut: boolean };
+  SketchPad: { elementId: string };
   Location: { jobId: string };
   Weather: { jobId: string };
   Results: { jobId: string };

@@ -29,6 +29,8 @@ interface EditorFrameProps {
   renderDrawing: (height: number) => ReactNode;
   /** Stays above the order while the keypad is hidden, and otherwise scrolls after `children`. */
   pinnedControl?: ReactNode;
+  /** Rendered in the header, before Done. */
+  headerAction?: ReactNode;
   children: ReactNode;
 }
 
@@ -41,6 +43,7 @@ export function EditorFrame({
   keypadForm,
   renderDrawing,
   pinnedControl,
+  headerAction,
   children,
 }: EditorFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +74,7 @@ export function EditorFrame({
   return (
     <Screen>
       <ScreenHeader title={draft.name} onBack={actions.onBack}>
+        {headerAction}
         <Button variant="text" label={t('common.done')} onPress={commitElement} />
       </ScreenHeader>
       {refusal?.element === element && (

@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ComponentType } from 'react';
 import type { PaidFeature } from '../../navigation/routes';
@@ -11,6 +12,7 @@ import { ExportsIllustration } from './ExportsIllustration';
 import { ForecastIllustration } from './ForecastIllustration';
 import { PlanSheetsIllustration } from './PlanSheetsIllustration';
 import { SavedJobsIllustration } from './SavedJobsIllustration';
+import { SketchPadIllustration } from './SketchPadIllustration';
 
 interface PaidFeatureEntry {
   icon: IconGlyph;
@@ -25,6 +27,7 @@ export const PAID_FEATURES: Record<PaidFeature, PaidFeatureEntry> = {
   exports: { icon: FileOutput, Illustration: ExportsIllustration },
   budget: { icon: Receipt, Illustration: BudgetIllustration },
   forecast: { icon: CloudSun, Illustration: ForecastIllustration },
+  sketchPad: { icon: PencilLine, Illustration: SketchPadIllustration },
 };
 
 export function listPaidFeatures(firstFeature: PaidFeature): PaidFeature[] {

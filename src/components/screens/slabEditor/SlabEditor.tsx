@@ -16,6 +16,7 @@ import { CutoutsSection } from './CutoutsSection';
 import { EdgesSection } from './EdgesSection';
 import { RebarSection } from './RebarSection';
 import { SizeSection } from './SizeSection';
+import { SketchButton } from './SketchButton';
 import { SlabDrawing } from './SlabDrawing';
 import { summarizeSection } from './summarizeSection';
 
@@ -54,6 +55,7 @@ export function SlabEditor({ draft, job, actions }: EditorProps<'slab'>): ReactE
       element={reading.element}
       actions={actions}
       keypadForm={keypadForm}
+      headerAction={<SketchButton elementId={draft.id} onOpen={keypadForm.blurField} />}
       renderDrawing={(height) => (
         <SlabDrawing
           height={height}

@@ -25,6 +25,12 @@ export const paywall = {
       title: 'Price book and budget',
       description: 'What each job’s materials cost, to the cent.',
     },
+    sketchPad: {
+      headline: 'Draw it with a finger',
+      pitch: 'One stroke, then your tape measurements.',
+      title: 'Sketch pad and curves',
+      description: 'Draw any slab, drag its edges and bow them into arcs.',
+    },
     forecast: {
       headline: 'Pick the right day',
       pitch: 'See the freeze before you book the truck.',

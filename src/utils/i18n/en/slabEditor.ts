@@ -1,5 +1,6 @@
 export const slabEditor = {
   drawing: 'Plan of the slab',
+  sketch: 'Sketch',
   shape: 'Shape',
   shapes: { rectangle: 'Rectangle', lShape: 'L shape', circle: 'Circle', polygon: 'Points' },
   outline: 'Outline',
