@@ -6,7 +6,6 @@ import { createMemoryFileStore } from '../../dev/fakes/createMemoryFileStore';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createMemoryTokenStore } from '../../dev/fakes/createMemoryTokenStore';
 import { createNetworkFake } from '../../dev/fakes/createNetworkFake';
-import { readFontFiles } from '../../dev/fakes/readFontFiles';
 import type { Services } from '../../src/utils/platform/services';
 
 const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
@@ -44,10 +43,10 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     share: {
       shareFile: jest.fn().mockResolvedValue({ status: 'shared' }),
       shareText: jest.fn().mockResolvedValue({ status: 'shared' }),
+      removeSharedFile: jest.fn().mockResolvedValue(undefined),
     },
     imagePicker: { pickImage: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
     documentPicker: { pickTextFile: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
-    loadFonts: readFontFiles,
     captureView: jest.fn().mockResolvedValue(PNG_SIGNATURE),
     SiteMap: () => null,
     DatePicker: () => null,

@@ -14,14 +14,12 @@ export function mockNativeFileSystem() {
   const nativeModule = {
     RNFSCachesDirectoryPath: '/cache',
     RNFSDocumentDirectoryPath: '/documents',
-    RNFSMainBundlePath: '/bundle',
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     mkdir: async () => undefined,
     exists: async (path: string) => listPaths(path).length > 0,
     stat: async (path: string) => ({ size: Buffer.from(getContents(path), 'base64').length }),
     readFile: async (path: string) => getContents(path),
-    readFileAssets: async (path: string) => getContents(`assets:${path}`),
     writeFile: jest.fn(async (path: string, contents: string) => {
       files.set(path, contents);
     }),

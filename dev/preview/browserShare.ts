@@ -25,4 +25,6 @@ export const browserShare: Share = {
     }
     return { status };
   },
+  // A download leaves no copy in the app's storage.
+  removeSharedFile: () => Promise.resolve(),
 };

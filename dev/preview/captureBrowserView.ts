@@ -1,5 +1,16 @@
-import { toBlob } from 'html-to-image';
+import { getFontEmbedCSS, toBlob } from 'html-to-image';
 import type { View } from 'react-native';
+
+/** html-to-image finds fonts on HTML elements only, so a detached one names those of SVG text too. */
+function createFontCss(view: HTMLElement): Promise<string> {
+  const fontFamilies = Array.from(
+    view.querySelectorAll('*'),
+    (element) => getComputedStyle(element).fontFamily,
+  );
+  const fontProbe = document.createElement('div');
+  fontProbe.style.fontFamily = [...new Set(fontFamilies)].join(',');
+  return getFontEmbedCSS(fontProbe);
+}
 
 export async function captureBrowserView(
   view: View,
@@ -9,6 +20,7 @@ export async function captureBrowserView(
   if (!(view instanceof HTMLElement)) throw new Error('view is not a mounted DOM element.');
   const blob = await toBlob(view, {
     pixelRatio: widthPx / view.offsetWidth,
+    fontEmbedCSS: await createFontCss(view),
     // A phone captures a view without its offset in its parent.
     style: { position: 'relative', inset: '0', margin: '0' },
   });

@@ -1,6 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
 import { createHttp } from '../../src/utils/platform/createHttp';
-import { readFonts } from '../../src/utils/platform/readFonts';
 import type { Services } from '../../src/utils/platform/services';
 import { createBillingFake } from '../fakes/createBillingFake';
 import { createFaultyStorage } from '../fakes/createFaultyStorage';
@@ -24,7 +23,6 @@ import {
   getTextScale,
 } from './devControls';
 import { FaultyDatePicker } from './FaultyDatePicker';
-import { fetchFontFile } from './fetchFontFile';
 import { NETWORK_CHANGE_EVENT } from './storageKeys';
 
 const API_URL: string = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:4000';
@@ -51,7 +49,6 @@ export function createBrowserServices(): Services {
     share: browserShare,
     imagePicker: browserImagePicker,
     documentPicker: browserDocumentPicker,
-    loadFonts: () => readFonts(fetchFontFile),
     captureView: captureBrowserView,
     SiteMap: BrowserSiteMap,
     DatePicker: FaultyDatePicker,

@@ -1,11 +1,16 @@
 // Builds the release bundle of each platform and compiles it to Hermes bytecode.
+// Arguments name the platforms to build; the default is both.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { assertPdfCodeIsLazy } from './assertPdfCodeIsLazy';
 import { findHermesTool } from './findHermesTool';
 
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = 'build/bundles';
+const MAX_BYTECODE_BYTES = 6_500_000;
+/** The flags of a release build. `-output-source-map` moves the debug information to a .map file. */
+const HERMES_FLAGS = ['-O', '-output-source-map'];
 const FORBIDDEN_DIRECTORIES = ['dev', '__tests__', 'benchmarks', 'server'];
 
 function assertOnlyReleaseModules(sourceMapPath: string): void {
@@ -36,10 +41,24 @@ function buildBundle(platform: string): void {
   assertOnlyReleaseModules(sourceMapPath);
 
   const compilerPath = findHermesTool('hermes-compiler/hermesc', 'hermesc');
-  const compilerArguments = ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath];
+  const compilerArguments = [
+    ...HERMES_FLAGS,
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ];
   execFileSync(compilerPath, compilerArguments, { stdio: 'inherit' });
-  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
+  const byteCount = statSync(bytecodePath).size;
+  console.log(`${bytecodePath}: ${(byteCount / 1e6).toFixed(2)} MB`);
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} has ${byteCount} bytes; the limit is ${MAX_BYTECODE_BYTES}.`);
+  }
 }
 
+assertPdfCodeIsLazy();
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-PLATFORMS.forEach(buildBundle);
+const requestedPlatforms = process.argv.slice(2);
+const platforms = requestedPlatforms.length > 0 ? requestedPlatforms : PLATFORMS;
+platforms.forEach(buildBundle);

@@ -1,19 +1,20 @@
-// Regenerates the OpenAPI file and the app's API types, and fails if that changes any file.
+// Regenerates the OpenAPI file, the app's API types and the PDF font template, and fails on a change.
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OPENAPI_PATH = 'server/openapi.json';
+const FONT_TEMPLATE_PATH = 'src/utils/export/pdf/generated/fontTemplate.json';
 const TYPES_DIRECTORY = 'src/utils/api/generated';
 
 function readGeneratedFiles(): Map<string, string> {
   const typePaths = readdirSync(TYPES_DIRECTORY).map((name) => path.join(TYPES_DIRECTORY, name));
-  const filePaths = [OPENAPI_PATH, ...typePaths];
+  const filePaths = [OPENAPI_PATH, FONT_TEMPLATE_PATH, ...typePaths];
   return new Map(filePaths.map((filePath) => [filePath, readFileSync(filePath, 'utf8')]));
 }
 
 const previousFiles = readGeneratedFiles();
-execSync('npm run generate:api', { stdio: 'inherit' });
+execSync('npm run generate:api && npm run generate:fonts', { stdio: 'inherit' });
 const currentFiles = readGeneratedFiles();
 
 const allPaths = new Set([...previousFiles.keys(), ...currentFiles.keys()]);

@@ -11,7 +11,6 @@ import { describeImportFailure } from '../../src/utils/export/json/importFailure
 import { importJob } from '../../src/utils/export/json/importJob';
 import { createFormatter } from '../../src/utils/i18n/createFormatter';
 import { createI18n } from '../../src/utils/i18n/createI18n';
-import { readFontFiles } from '../fakes/readFontFiles';
 
 const USAGE = 'Usage: npm run export-job -- JOB.json OUTPUT_DIRECTORY';
 
@@ -37,7 +36,6 @@ function createExportInput(job: Job): ExportInput {
     priceItems: [],
     shortLoadYd: 0,
     logo: null,
-    loadFonts: readFontFiles,
   };
 }
 

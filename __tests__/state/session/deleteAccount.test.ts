@@ -27,6 +27,12 @@ test('signs out and clears the token', async () => {
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 
+test('removes the last shared file', async () => {
+  const { store, services } = await createSignedInPhone();
+  await store.dispatch(deleteAccount());
+  expect(services.share.removeSharedFile).toHaveBeenCalledTimes(1);
+});
+
 test.each(['offline', 'captivePortal'] as const)(
   'keeps the jobs on the fault %s',
   async (fault) => {

@@ -38,6 +38,12 @@ it('keeps only the latest export in the cache', async () => {
   expect([...files]).toEqual([['/cache/exports/Peña #2.pdf', 'AQID']]);
 });
 
+it('removes the shared file from the cache', async () => {
+  await share.shareFile(FILE);
+  await share.removeSharedFile();
+  expect([...files]).toEqual([]);
+});
+
 it('passes a text as the message', async () => {
   await share.shareText('8.00 yd³');
   expect(open.mock.lastCall[0]).toMatchObject({ message: '8.00 yd³' });

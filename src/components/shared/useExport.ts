@@ -14,7 +14,7 @@ import { useSheetContext } from './useSheetContext';
 /** Returns a function that writes `job` in a format and opens the system's share sheet. */
 export function useExport(job: Job): (format: ExportFormat) => Promise<ShareResult> {
   const store = useAppStore();
-  const { fileStore, loadFonts, share } = useServices();
+  const { fileStore, share } = useServices();
   const context = useSheetContext();
   const dateText = useDateText();
 
@@ -31,7 +31,6 @@ export function useExport(job: Job): (format: ExportFormat) => Promise<ShareResu
       priceItems: selectPriceItems(state),
       shortLoadYd: selectShortLoadYd(state),
       logo: logo && logoBytes && { bytes: logoBytes, mimeType: logo.mimeType },
-      loadFonts,
     };
     return share.shareFile(await createExportFile(format, input, context));
   };

@@ -14,9 +14,9 @@ function wipePhone(userId: string): AppThunk {
     const isOtherUserSignedIn = selectUserId(getState()) !== null;
     if (draft && isOtherUserSignedIn) keptJobIds.push(draft.id);
     dispatch(phoneWiped({ userId, keptJobIds, isOtherUserSignedIn }));
-    clearQuarantine(services.storage, userId).catch((error: unknown) =>
-      services.crashReporter.reportError(error),
-    );
+    const reportError = (error: unknown): void => services.crashReporter.reportError(error);
+    clearQuarantine(services.storage, userId).catch(reportError);
+    services.share.removeSharedFile().catch(reportError);
   };
 }
 

@@ -23,8 +23,6 @@ export interface ExportInput {
   priceItems: readonly PriceItem[];
   shortLoadYd: number;
   logo: PdfOptions['logo'];
-  /** Called only for a PDF. */
-  loadFonts: () => Promise<PdfOptions['fonts']>;
 }
 
 export interface ExportFile {
@@ -34,10 +32,10 @@ export interface ExportFile {
 }
 
 async function createPdf(pages: Page[], input: ExportInput): Promise<Uint8Array> {
-  const { job, palette, logo, loadFonts } = input;
-  // The dynamic import keeps the evaluation of pdf-lib and fontkit out of the app's startup.
-  const [{ writePdf }, fonts] = await Promise.all([import('./pdf/writePdf'), loadFonts()]);
-  return writePdf(pages, { title: job.name, palette, fonts, logo });
+  const { job, palette, logo } = input;
+  // The dynamic import keeps the evaluation of pdf-lib out of the app's startup.
+  const { writePdf } = await import('./pdf/writePdf');
+  return writePdf(pages, { title: job.name, palette, logo });
 }
 
 async function createBytes(

@@ -16,8 +16,6 @@ import { createNativeStorage } from './createNativeStorage';
 import { createNativeTokenStore } from './createNativeTokenStore';
 import { generateNativeId } from './generateNativeId';
 import { NativeDatePicker } from './NativeDatePicker';
-import { readFonts } from './readFonts';
-import { readNativeFontFile } from './readNativeFontFile';
 import type { Services } from './services';
 
 export function createNativeServices(buildConfiguration: BuildConfiguration): Services {
@@ -38,7 +36,6 @@ export function createNativeServices(buildConfiguration: BuildConfiguration): Se
     share: createNativeShare(crashReporter),
     imagePicker: createNativeImagePicker(),
     documentPicker: createNativeDocumentPicker(),
-    loadFonts: () => readFonts(readNativeFontFile),
     captureView: captureNativeView,
     SiteMap: createNativeSiteMap(buildConfiguration.googleMapsAndroidApiKey),
     DatePicker: NativeDatePicker,

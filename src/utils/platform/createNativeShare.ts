@@ -9,9 +9,13 @@ const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 /** Both systems refuse writes before the reported free space reaches zero. */
 const RESERVED_BYTES = 50 * 1024 * 1024;
 
+async function removeExport(): Promise<void> {
+  if (await exists(EXPORT_DIRECTORY)) await unlink(EXPORT_DIRECTORY);
+}
+
 /** Replaces the previous export, which outlives its share sheet because the target reads it later. */
 async function writeExport({ fileName, bytes }: SharedFile): Promise<void> {
-  if (await exists(EXPORT_DIRECTORY)) await unlink(EXPORT_DIRECTORY);
+  await removeExport();
   await mkdir(EXPORT_DIRECTORY);
   await writeFile(`${EXPORT_DIRECTORY}/${fileName}`, encodeBase64(bytes), 'base64');
 }
@@ -50,5 +54,6 @@ export function createNativeShare(crashReporter: CrashReporter): Share {
       return openShareSheet({ url, type: file.mimeType });
     },
     shareText: (text) => openShareSheet({ message: text }),
+    removeSharedFile: removeExport,
   };
 }

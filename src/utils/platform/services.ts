@@ -29,7 +29,7 @@ export interface TokenStore {
 export type GoogleSignInResult =
   { status: 'signedIn'; idToken: string } | { status: 'cancelled' } | { status: 'unavailable' };
 
-/** Neither method rejects. */
+/** Only `removeSharedFile` rejects. */
 export interface GoogleSignIn {
   requestIdToken(): Promise<GoogleSignInResult>;
   /** Makes the next `requestIdToken` show the account chooser. */
@@ -82,13 +82,6 @@ export interface SiteMapProps {
   label: string;
 }
 
-/** The TrueType files of Barlow Semi Condensed. */
-export interface FontBytes {
-  medium: Uint8Array;
-  semiBold: Uint8Array;
-  bold: Uint8Array;
-}
-
 /** Private files that persist across launches. `name` has no directory part. */
 export interface FileStore {
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
@@ -110,10 +103,12 @@ export interface ShareResult {
   status: 'shared' | 'cancelled' | 'diskFull' | 'failed';
 }
 
-/** Opens the system's share sheet. Neither method rejects. */
+/** Opens the system's share sheet. Only `removeSharedFile` rejects. */
 export interface Share {
   shareFile(file: SharedFile): Promise<ShareResult>;
   shareText(text: string): Promise<ShareResult>;
+  /** Deletes the copy that `shareFile` leaves in the cache for the receiving app. */
+  removeSharedFile(): Promise<void>;
 }
 
 export type ImageMimeType = 'image/jpeg' | 'image/png';
@@ -153,7 +148,6 @@ export interface Services {
   share: Share;
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;
-  loadFonts(): Promise<FontBytes>;
   /** Returns a PNG of `view`, which must be mounted and have `collapsable={false}`. */
   captureView(view: View, options: { widthPx: number }): Promise<Uint8Array>;
   SiteMap: ComponentType<SiteMapProps>;

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { decodePDFRawStream, PDFArray, PDFDict, PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 import type { PDFPage } from 'pdf-lib';
 import { WHITE_PAPER } from '../../../../src/utils/drawing/sheet/palettes';
@@ -7,11 +6,6 @@ import type { PdfOptions } from '../../../../src/utils/export/pdf/writePdf';
 export const PDF_OPTIONS: PdfOptions = {
   title: 'Job',
   palette: WHITE_PAPER,
-  fonts: {
-    medium: readFileSync('assets/fonts/BarlowSemiCondensed-Medium.ttf'),
-    semiBold: readFileSync('assets/fonts/BarlowSemiCondensed-SemiBold.ttf'),
-    bold: readFileSync('assets/fonts/BarlowSemiCondensed-Bold.ttf'),
-  },
   logo: null,
 };
 

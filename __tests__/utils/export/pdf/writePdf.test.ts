@@ -7,6 +7,11 @@ import { PDF_OPTIONS, readPdf } from './pdfFixtures';
 
 const LOGO_ITEM: PageItem = { type: 'logo', x: 10, y: 20, widthPt: 100, heightPt: 40 };
 const SQUARE_PNG = readFileSync('android/app/src/main/res/mipmap-mdpi/ic_launcher.png');
+/** One row of three pixels: opaque red, half-transparent red and transparent red. */
+const INDEXED_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAMAAAABCAMAAAAsPuSGAAAACVBMVEX/AAD/AAD/AACQcHqqAAAAA3RSTlP/gAB/bWh4AAAADElEQVR4nGNgYGQCAAAIAAQ24LCmAAAAAElFTkSuQmCC',
+  'base64',
+);
 
 function createText(text: string, overrides: Partial<TextItem> = {}): TextItem {
   const style = { fontSizePt: 10, font: 'semiBold', ink: 'line' } as const;
@@ -75,6 +80,18 @@ test('centers the logo in its box at its own aspect ratio', async () => {
   const logo = { bytes: SQUARE_PNG, mimeType: 'image/png' };
   const { content } = await writeAndRead([LOGO_ITEM], { logo });
   expect(content).toMatch(/1 0 0 1 40 732 cm\n.*\n40 0 0 40 0 0 cm/);
+});
+
+test('blends the transparency of an indexed PNG with the paper color', async () => {
+  const logo = { bytes: INDEXED_PNG, mimeType: 'image/png' };
+  const palette = { ...PDF_OPTIONS.palette, paper: '#0000FF' };
+  const bytes = await writeItems([LOGO_ITEM], { logo, palette });
+  expect(Buffer.from(bytes).toString('latin1')).toContain('/DeviceRGB 2 <ff000080007f0000ff>');
+});
+
+test('leaves out a truncated indexed PNG', async () => {
+  const logo = { bytes: INDEXED_PNG.subarray(0, -20), mimeType: 'image/png' };
+  expect((await writeAndRead([LOGO_ITEM], { logo })).content).not.toContain(' Do');
 });
 
 test.each(['image/png', 'image/jpeg'])('leaves out a damaged %s logo', async (mimeType) => {

@@ -80,6 +80,10 @@ test('lists a pour with its date and mix', () => {
   expect(texts).toContain('Wed, Oct 6, 2027 · 3,500 psi');
 });
 
+test('lists the size of an element', () => {
+  expect(listTexts(createPages(HOUSE))).toContain(`24' × 24' × 4"`);
+});
+
 test('shows no dollar amount without prices', () => {
   const texts = listTexts(createPages(HOUSE));
   expect(texts).toContain('Not priced');

@@ -18,7 +18,7 @@ import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
-import { describeElement } from '../../shared/describeElement';
+import { describeElement } from '../../../utils/takeoff/describeElement';
 import { ElementMenu } from './ElementMenu';
 import { UnfinishedBar } from './UnfinishedBar';
 

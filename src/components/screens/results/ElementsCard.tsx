@@ -6,7 +6,7 @@ import {
   explainJobConcrete,
 } from '../../../utils/takeoff/working/explainConcrete';
 import { ListCard } from '../../ui/Card';
-import { describeElement } from '../../shared/describeElement';
+import { describeElement } from '../../../utils/takeoff/describeElement';
 import { ElementRow } from './ElementRow';
 import { QuantityRow } from './QuantityRow';
 import { useWorkingContext } from './working/useWorkingContext';

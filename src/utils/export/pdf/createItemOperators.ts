@@ -4,29 +4,29 @@ import {
   drawSvgPath,
   drawText,
   rgb,
-  type PDFImage,
   type PDFOperator,
   type PDFPage,
   type RGB,
 } from 'pdf-lib';
 import type { LogoItem, PageFont, PageItem, PathItem, TextItem } from '../../drawing/sheet/page';
 import type { Palette } from '../../drawing/sheet/palettes';
-import type { EmbeddedFont } from './embedPageFont';
+import type { EmbeddedFont } from './createPageFont';
+import type { EmbeddedImage } from './embedLogo';
+import { parseColorChannels } from './parseColorChannels';
 
 export interface PdfResources {
   palette: Palette;
   fonts: Record<PageFont, EmbeddedFont>;
-  logo: PDFImage | null;
+  logo: EmbeddedImage | null;
 }
 
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 const NO_ANGLE = degrees(0);
 
-/** `hexColor` has the form #RRGGBB. */
 function parseColor(hexColor: string): RGB {
-  const parseChannel = (index: number): number =>
-    roundToThousandth(parseInt(hexColor.slice(index, index + 2), 16) / 255);
-  return rgb(parseChannel(1), parseChannel(3), parseChannel(5));
+  const [red, green, blue] = parseColorChannels(hexColor);
+  const scaleChannel = (channel: number): number => roundToThousandth(channel / 255);
+  return rgb(scaleChannel(red), scaleChannel(green), scaleChannel(blue));
 }
 
 function roundToThousandth(value: number): number {
@@ -72,8 +72,10 @@ function createTextOperators(
   });
 }
 
-function createLogoOperators(item: LogoItem, page: PDFPage, logo: PDFImage): PDFOperator[] {
-  const { width, height } = logo.scaleToFit(item.widthPt, item.heightPt);
+function createLogoOperators(item: LogoItem, page: PDFPage, logo: EmbeddedImage): PDFOperator[] {
+  const scale = Math.min(item.widthPt / logo.width, item.heightPt / logo.height);
+  const width = logo.width * scale;
+  const height = logo.height * scale;
   return drawImage(page.node.newXObject('Logo', logo.ref), {
     x: item.x + (item.widthPt - width) / 2,
     y: page.getHeight() - item.y - (item.heightPt + height) / 2,

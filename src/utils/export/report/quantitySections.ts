@@ -1,6 +1,7 @@
 import type { Job } from '../../api/generated/types.gen';
 import { getLocalNoon } from '../../i18n/calendarDate';
 import { getPourDetails, getPourName } from '../../job/pours';
+import { describeElement } from '../../takeoff/describeElement';
 import type { PourOrder, Takeoff } from '../../takeoff/takeoff';
 import { describeLoads } from '../describeLoads';
 import type { ExportContext } from '../exportContext';
@@ -57,15 +58,19 @@ export function createElementsSection(job: Job, takeoff: Takeoff, context: Expor
   const { translate, formatter } = context;
   const columns: Column[] = [
     { label: translate('report.elements.element'), widthFraction: 0.36, anchor: 'start' },
-    { label: translate('report.elements.pour'), widthFraction: 0.34, anchor: 'start' },
-    { label: translate('report.elements.area'), widthFraction: 0.15, anchor: 'end' },
-    { label: translate('report.elements.exact'), widthFraction: 0.15, anchor: 'end' },
+    { label: translate('report.elements.size'), widthFraction: 0.22, anchor: 'start' },
+    { label: translate('report.elements.pour'), widthFraction: 0.16, anchor: 'start' },
+    { label: translate('report.elements.area'), widthFraction: 0.13, anchor: 'end' },
+    { label: translate('report.elements.exact'), widthFraction: 0.13, anchor: 'end' },
   ];
-  const rows = takeoff.elements.map(({ name, type, pourNumbers, areaSqFt, exactYd }) => {
+  const rows = takeoff.elements.map((elementOrder) => {
+    const { elementId, name, type, pourNumbers, areaSqFt, exactYd } = elementOrder;
+    const element = job.elements.find(({ id }) => id === elementId);
     const typeName = translate(`elementEditor.typeNames.${type}`);
     const detail = type === 'steps' ? translate('report.elements.stepsDetail') : typeName;
     const cells = [
       { text: name, detail: detail === name ? '' : detail },
+      { text: element ? describeElement(element, elementOrder, formatter, translate) : '' },
       { text: pourNumbers.map((pourNumber) => getPourName(job, pourNumber, translate)).join(', ') },
       { text: areaSqFt > 0 ? formatter.formatArea(areaSqFt).text : '' },
       { text: formatter.formatVolume(exactYd).text, style: TEXT_STYLES.strong },

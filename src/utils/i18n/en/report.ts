@@ -19,6 +19,7 @@ export const report = {
     title: 'Elements',
     element: 'Element',
     pour: 'Pour',
+    size: 'Size',
     area: 'Area',
     exact: 'Exact',
     stepsDetail: 'Steps · rebar and forms not included',

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { Flight, JobElement } from '../../utils/api/generated/types.gen';
-import { getContourBounds } from '../../utils/geometry/bounds';
-import type { Formatter } from '../../utils/i18n/createFormatter';
-import type { ElementOrder } from '../../utils/takeoff/takeoff';
+import type { Flight, JobElement } from '../api/generated/types.gen';
+import { getContourBounds } from '../geometry/bounds';
+import type { Formatter } from '../i18n/createFormatter';
+import type { ElementOrder } from './takeoff';
 
 function describeFlights(flights: Flight[], t: TFunction): string {
   const riserCount = flights.reduce((sum, flight) => sum + flight.riserCount, 0);
