@@ -18,9 +18,9 @@ test('orders more for square piers', async ({ page }) => {
 });
 
 test('edits the tie spacing that is tapped on the drawing', async ({ page }) => {
-  await tapDrawingLabel(page, '(5) ties at 12"');
+  await tapDrawingLabel(page, '(5) #3 ties at 12"');
   await pressKeys(page, '6');
-  await expect(page.getByText('(8) ties at 6"')).toBeVisible();
+  await expect(page.getByText('(8) #3 ties at 6"')).toBeVisible();
 });
 
 test('refuses a pier too narrow for its bars', async ({ page }) => {

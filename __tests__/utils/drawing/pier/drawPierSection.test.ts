@@ -44,7 +44,7 @@ test('the drawn verticals and ties are the counted ones', () => {
 test('a reinforced pier shows its bars, count and sizes', () => {
   expect(listLabelTexts(drawPiers({}))).toEqual([
     '(4) #4 vertical',
-    '(5) ties at 12"',
+    '(5) #3 ties at 12"',
     '6 piers',
     `4'-0"`,
     '12"',
@@ -54,7 +54,7 @@ test('a reinforced pier shows its bars, count and sizes', () => {
 test('an unknown size is a question mark', () => {
   expect(listLabelTexts(drawPiers({ pierCount: NaN, depthFt: NaN }))).toEqual([
     '(4) #4 vertical',
-    '(?) ties at 12"',
+    '(?) #3 ties at 12"',
     '? piers',
     '?',
     '12"',

@@ -1,5 +1,6 @@
 import type { PierParams } from '../../api/generated/types.gen';
 import type { Point } from '../../geometry/point';
+import { TIE_BAR_SIZE } from '../../takeoff/pier/pierBars';
 import type { DrawingContext } from '../drawing';
 import { createLabel, type Label } from '../labels';
 import { countTies, listVerticalPositions } from './pierCage';
@@ -47,6 +48,7 @@ export function listPierNotes(
     barSize: entered.barSize,
   });
   const tiesText = translate('pierEditor.labels.ties', {
+    barSize: TIE_BAR_SIZE,
     barCount: formatKnown(countTies(entered), formatter.formatCount),
     spacing: formatKnown(entered.tieSpacingIn, formatter.formatSectionLength),
   });

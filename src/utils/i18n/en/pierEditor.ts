@@ -14,6 +14,6 @@ export const pierEditor = {
     piers_one: '{{count}} pier',
     piers_other: '{{count}} piers',
     verticals: '({{barCount}}) {{barSize}} vertical',
-    ties: '({{barCount}}) ties at {{spacing}}',
+    ties: '({{barCount}}) {{barSize}} ties at {{spacing}}',
   },
 } as const;
