@@ -32,6 +32,7 @@ async function resizeImage(input: Buffer, mimeType: LogoMimeType): Promise<Buffe
   const image = sharp(input, { limitInputPixels: MAX_INPUT_PIXEL_COUNT })
     .autoOrient()
     .resize(MAX_OUTPUT_SIDE_PX, MAX_OUTPUT_SIDE_PX, { fit: 'inside', withoutEnlargement: true });
+  // The app copies an indexed-color PNG into a PDF without decoding it.
   const encoder =
     mimeType === 'image/png' ? image.png({ palette: true }) : image.jpeg({ quality: JPEG_QUALITY });
   try {
