@@ -15,7 +15,7 @@ function getProjectionRatio({ start, end }: LineSegment, point: Point): number {
   );
 }
 
-function measureDistanceToEdgeFt(point: Point, edge: Edge): number {
+export function measureDistanceToEdgeFt(point: Point, edge: Edge): number {
   const { start, end, arc } = edge;
   if (!arc) {
     const ratio = Math.min(1, Math.max(0, getProjectionRatio(edge, point)));

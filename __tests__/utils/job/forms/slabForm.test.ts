@@ -192,6 +192,31 @@ describe('edge marks', () => {
     expect(form.edges.thickened).toMatchObject([{ edgeIndex: 3 }]);
   });
 
+  it('are dropped when a rectangle becomes a circle', () => {
+    const form = changeShape(thickenEdge(createRectangleForm(), 2), 'circle');
+    expect(form.edges.thickened).toEqual([]);
+  });
+
+  it('are dropped when a circle becomes a rectangle', () => {
+    const form = changeShape(thickenEdge(createForm('circle'), 2), 'rectangle');
+    expect(form.edges.thickened).toEqual([]);
+  });
+
+  it('stay only on the edges that an existing points outline also has', () => {
+    const polygon = createSidesForm([30, 8, 30]);
+    const rectangle = typeFields(changeShape(polygon, 'rectangle'), {
+      'size.length': '30',
+      'size.width': '20',
+    });
+    const form = changeShape(thickenEdge(thickenEdge(rectangle, 0), 2), 'polygon');
+    expect(form.edges.thickened).toMatchObject([{ edgeIndex: 0 }]);
+  });
+
+  it('stay when a rectangle is copied to points', () => {
+    const form = changeShape(thickenEdge(createRectangleForm(), 3), 'polygon');
+    expect(form.edges.thickened).toMatchObject([{ edgeIndex: 3 }]);
+  });
+
   it('cover all six edges when a slab thickened all round becomes an L', () => {
     const rectangle = createRectangleForm({ 'size.notchLength': '8', 'size.notchWidth': '6' });
     const form = changeShape(toggleAllThickened(rectangle, readForm(rectangle).params), 'lShape');

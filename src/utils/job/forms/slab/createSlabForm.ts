@@ -58,7 +58,7 @@ export function createEmptySlabForm(shape: SlabShape, unitSystem: UnitSystem): S
   };
 }
 
-function isSameContour(actual: Contour | null, expected: Contour): boolean {
+export function isSameContour(actual: Contour | null, expected: Contour): boolean {
   return (
     actual?.outline.length === expected.outline.length &&
     actual.arcs.length === expected.arcs.length &&
@@ -73,7 +73,7 @@ function isSameContour(actual: Contour | null, expected: Contour): boolean {
 }
 
 /** Returns the simplest fields that reproduce the stored outline. Corner coordinates always do. */
-function createSizeForm(params: SlabParams, empty: SizeForm): SizeForm {
+export function createSizeForm(params: SlabParams, empty: SizeForm): SizeForm {
   const { maxX, maxY } = getContourBounds(params);
   const notchCorner = params.outline[3] ?? { x: 0, y: 0 };
   const common = { ...empty, thickness: params.thicknessIn };
@@ -95,7 +95,7 @@ function createSizeForm(params: SlabParams, empty: SizeForm): SizeForm {
   return isExact ? size : { ...polygon, pointEntry: 'corners' };
 }
 
-function createCutoutForm(contour: Contour, slabBounds: Bounds): CutoutForm {
+export function createCutoutForm(contour: Contour, slabBounds: Bounds): CutoutForm {
   const { minX, maxX, minY, maxY } = getContourBounds(contour);
   const position = { left: minX - slabBounds.minX, bottom: minY - slabBounds.minY };
   const cutout: CutoutForm =

@@ -1,4 +1,8 @@
 import type { SlabShape } from '../../../api/generated/types.gen';
+import { listEdges } from '../../../geometry/contour';
+import type { Edge } from '../../../geometry/edge';
+import { CONTACT_TOLERANCE_FT } from '../../../geometry/intersection';
+import { measureDistanceFt } from '../../../geometry/point';
 import { createFormReader } from '../formReader';
 import { EMPTY_LEG } from '../legForm';
 import { insertAt, removeAt } from '../lists';
@@ -16,8 +20,23 @@ function copyOutlineToPolygon(size: SizeForm): SizeForm {
   return reader.hasErrors() ? size : { ...size, ...createPolygonFields(contour) };
 }
 
-/** Keeps edge marks on the same sides between a rectangle and an L shape. Notch marks are dropped. */
-function remapEdgesToShape(form: SlabForm, shape: SlabShape): SlabForm {
+function listOutlineEdges(size: SizeForm): Edge[] {
+  return listEdges(readOutline(createFormReader({ size }), size));
+}
+
+function haveSameEnds(first: Edge, second: Edge): boolean {
+  return (
+    measureDistanceFt(first.start, second.start) < CONTACT_TOLERANCE_FT &&
+    measureDistanceFt(first.end, second.end) < CONTACT_TOLERANCE_FT
+  );
+}
+
+/**
+ * Keeps edge marks on the same sides between a rectangle and an L shape. Between other shapes, a
+ * mark stays only on an edge that both outlines have.
+ */
+function remapEdgesToSize(form: SlabForm, size: SizeForm): SlabForm {
+  const { shape } = size;
   if (form.size.shape === 'rectangle' && shape === 'lShape') {
     return remapEdges(form, (edgeIndex) => L_SHAPE_EDGE_INDEXES[edgeIndex] ?? null);
   }
@@ -26,17 +45,24 @@ function remapEdgesToShape(form: SlabForm, shape: SlabShape): SlabForm {
       L_SHAPE_EDGE_INDEXES.includes(edgeIndex) ? L_SHAPE_EDGE_INDEXES.indexOf(edgeIndex) : null,
     );
   }
-  return form;
+  const edges = listOutlineEdges(form.size);
+  const nextEdges = listOutlineEdges(size);
+  return remapEdges(form, (edgeIndex) => {
+    const edge = edges[edgeIndex];
+    const nextIndex = nextEdges.findIndex((nextEdge) => edge && haveSameEnds(edge, nextEdge));
+    return nextIndex === -1 ? null : nextIndex;
+  });
 }
 
 /** A first switch to points starts from the straight-sided shape that was entered. */
 export function changeShape(form: SlabForm, shape: SlabShape): SlabForm {
   const { size } = form;
+  if (shape === size.shape) return form;
   const isPolygonEmpty =
     size.pointEntry === 'sides' && size.sides.every(({ length }) => length === null);
   const isCopied = shape === 'polygon' && size.shape !== 'circle' && isPolygonEmpty;
-  const { edges } = remapEdgesToShape(form, shape);
-  return { ...form, edges, size: { ...(isCopied ? copyOutlineToPolygon(size) : size), shape } };
+  const nextSize = { ...(isCopied ? copyOutlineToPolygon(size) : size), shape };
+  return { ...form, edges: remapEdgesToSize(form, nextSize).edges, size: nextSize };
 }
 
 function isOutlinePartlyTyped(size: SizeForm): boolean {
