@@ -59,6 +59,10 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+        {
+          property: 'valueOf',
+          message: 'Use convertFractionToNumber: Hermes converts large BigInts wrongly.',
+        },
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',

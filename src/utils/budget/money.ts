@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { convertFractionToNumber } from '../units/convertFraction';
 import { convertDecimalToFraction } from '../takeoff/arithmetic';
 import { formatDecimal, groupThousands } from '../units/formatDecimal';
 import { PRICE_UNITS, type PriceUnit } from './priceUnits';
@@ -8,7 +9,7 @@ const CENTS_PER_DOLLAR = 100;
 
 /** The exact product of two decimal strings in cents. Half a cent rounds up. */
 export function multiplyToCents(quantity: string, price: string): number {
-  return new Fraction(quantity).mul(price).mul(CENTS_PER_DOLLAR).round().valueOf();
+  return convertFractionToNumber(new Fraction(quantity).mul(price).mul(CENTS_PER_DOLLAR).round());
 }
 
 /** The exact price per imperial unit, for comparing prices typed in different systems. */

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { convertFractionToNumber } from '../units/convertFraction';
 import { convertFeetToNm, NM_PER_FOOT } from '../units/nanometers';
 import { measureArcAreaSqFt } from './arc';
 import { listEdges, type Contour, type Region } from './contour';
@@ -36,5 +37,5 @@ export function measureRegionAreaSqNm(region: Region): Fraction {
 }
 
 export function convertSqNmToSqFeet(areaSqNm: Fraction): number {
-  return areaSqNm.div(SQ_NM_PER_SQ_FOOT).valueOf();
+  return convertFractionToNumber(areaSqNm.div(SQ_NM_PER_SQ_FOOT));
 }

@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { convertFractionToNumber } from '../units/convertFraction';
 
 import { NM_PER_FOOT } from '../units/nanometers';
 
@@ -29,7 +30,7 @@ export function divideRoundingUp(dividend: Fraction, divisor: bigint): number {
 }
 
 export function convertCuNmToYards(volumeCuNm: Fraction): number {
-  return volumeCuNm.div(CU_NM_PER_CU_YARD).valueOf();
+  return convertFractionToNumber(volumeCuNm.div(CU_NM_PER_CU_YARD));
 }
 
 export function sumFractions(values: readonly Fraction[]): Fraction {

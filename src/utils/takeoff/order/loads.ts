@@ -1,3 +1,4 @@
+import { convertFractionToNumber } from '../../units/convertFraction';
 import { convertDecimalToFraction, sumBy } from '../arithmetic';
 import type { LoadGroup } from '../takeoff';
 
@@ -17,8 +18,8 @@ export function splitIntoFullLoads(orderedYd: number, truckCapacityYd: number): 
   const capacity = convertDecimalToFraction(truckCapacityYd);
   const fullTruckCount = ordered.div(capacity).floor();
   return removeEmptyGroups([
-    { loadYd: truckCapacityYd, truckCount: fullTruckCount.valueOf() },
-    { loadYd: ordered.sub(capacity.mul(fullTruckCount)).valueOf(), truckCount: 1 },
+    { loadYd: truckCapacityYd, truckCount: convertFractionToNumber(fullTruckCount) },
+    { loadYd: convertFractionToNumber(ordered.sub(capacity.mul(fullTruckCount))), truckCount: 1 },
   ]);
 }
 
