@@ -14,6 +14,7 @@ import { findLabelPosition } from './findLabelPosition';
 
 const WIDTH_PT = 130;
 const HEIGHT_PT = 48;
+const CLEARANCE_PT = 12;
 
 interface AreaLabelProps {
   sketch: Sketch;
@@ -35,7 +36,7 @@ export function AreaLabel({ sketch, job, element, frame, viewport }: AreaLabelPr
   const center = findLabelPosition(
     sketch,
     width / frame.pointsPerFoot,
-    height / frame.pointsPerFoot,
+    (height + 2 * CLEARANCE_PT) / frame.pointsPerFoot,
   );
   const { x, y } = center
     ? convertToViewport(center, frame)

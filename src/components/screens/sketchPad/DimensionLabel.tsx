@@ -19,13 +19,14 @@ interface DimensionLabelProps {
 }
 
 export function DimensionLabel({
-  dimension: { edge, edgeIndex, centerPt, rotationDeg },
+  dimension: { edge, edgeIndex, centerPt, rotationDeg, linePath },
   isFocused,
   onPress,
 }: DimensionLabelProps): ReactElement {
   const { t } = useTranslation();
   const { colors, fonts } = useTheme();
   const length = describeEdge(edge, t, useFormatter());
+  const maskColor = linePath === '' ? 'transparent' : colors.canvas;
   const position = {
     left: centerPt.x - ANCHOR_WIDTH_PT / 2,
     top: centerPt.y - TOUCH_TARGET_SIZE / 2,
@@ -39,7 +40,7 @@ export function DimensionLabel({
         onPress={onPress}
         style={styles.target}
       >
-        <View style={[styles.box, { backgroundColor: isFocused ? colors.accent : colors.canvas }]}>
+        <View style={[styles.box, { backgroundColor: isFocused ? colors.accent : maskColor }]}>
           <Text
             variant="captionStrong"
             color={isFocused ? 'onAccent' : 'canvasLine'}

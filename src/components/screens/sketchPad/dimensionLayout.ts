@@ -4,10 +4,14 @@ import { listEdges } from '../../../utils/geometry/contour';
 import { getEdgeMidpoint, type Edge } from '../../../utils/geometry/edge';
 import { translatePoint, type Point } from '../../../utils/geometry/point';
 import type { Sketch } from '../../../utils/sketch/sketch';
+import { getCrossProduct, getCyclicItem, getDirection } from '../../../utils/sketch/vectors';
 import { getOutwardNormal, measureChordFt } from './edgeMeasures';
 
 const LINE_OFFSET_PT = 32;
 const LABEL_OFFSET_PT = 20;
+/** Moves a label away from a reflex corner, where it would meet the next one. */
+const REFLEX_SHIFT_PT = 18;
+const MIN_TURN_SINE = 0.01;
 const TICK_SIZE_PT = 4;
 /** A shorter edge has no room for a label until the user zooms in or focuses it. */
 const MIN_EDGE_LENGTH_PT = 36;
@@ -21,11 +25,8 @@ export interface Dimension {
   linePath: string;
 }
 
-function isReflexCorner(before: Edge | undefined, after: Edge | undefined): boolean {
-  if (!before || !after) return false;
-  const first = getOutwardNormal(before);
-  const second = getOutwardNormal(after);
-  return first.x * second.y - first.y * second.x < -0.01;
+function isReflexCorner(before: Edge, after: Edge): boolean {
+  return getCrossProduct(getDirection(before), getDirection(after)) < -MIN_TURN_SINE;
 }
 
 function createLinePath(edge: Edge, frame: Frame): string {
@@ -55,12 +56,17 @@ export function listDimensions(
   return edges.flatMap((edge, edgeIndex) => {
     const isShort = measureChordFt(edge) * frame.pointsPerFoot < MIN_EDGE_LENGTH_PT;
     if (isShort && edgeIndex !== focusedEdgeIndex) return [];
-    const hasLine =
-      !edge.arc &&
-      !isReflexCorner(edges.at(edgeIndex - 1), edge) &&
-      !isReflexCorner(edge, edges[(edgeIndex + 1) % edges.length]);
+    const isStartReflex = isReflexCorner(getCyclicItem(edges, edgeIndex - 1), edge);
+    const isEndReflex = isReflexCorner(edge, getCyclicItem(edges, edgeIndex + 1));
+    const hasLine = !edge.arc && !isStartReflex && !isEndReflex;
     const offsetFt = (hasLine ? LINE_OFFSET_PT : LABEL_OFFSET_PT) / frame.pointsPerFoot;
-    const center = translatePoint(getEdgeMidpoint(edge), getOutwardNormal(edge), offsetFt);
+    const shiftPt = (isStartReflex ? REFLEX_SHIFT_PT : 0) - (isEndReflex ? REFLEX_SHIFT_PT : 0);
+    const anchor = translatePoint(
+      getEdgeMidpoint(edge),
+      getDirection(edge),
+      edge.arc ? 0 : shiftPt / frame.pointsPerFoot,
+    );
+    const center = translatePoint(anchor, getOutwardNormal(edge), offsetFt);
     return {
       edgeIndex,
       edge,

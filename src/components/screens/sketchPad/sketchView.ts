@@ -5,6 +5,8 @@ import type { Sketch } from '../../../utils/sketch/sketch';
 
 /** Room for the dimensions, and for the scale bar below. */
 const MARGINS = { topPt: 48, rightPt: 56, bottomPt: 76, leftPt: 56 };
+/** Leaves height for the outline when the keypad is open on a short screen. */
+const MAX_MARGIN_RATIO = 0.25;
 const EMPTY_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 20, maxY: 20 };
 const MIN_EXTENT_FT = 1;
 const MAX_EXTENT_FT = 2000;
@@ -14,7 +16,12 @@ export function getSketchBounds(sketch: Sketch): Bounds {
 }
 
 export function createSketchFrame(subject: Bounds, viewport: Viewport): Frame {
-  return fitFrame(subject, viewport, MARGINS);
+  const maxMarginPt = viewport.heightPt * MAX_MARGIN_RATIO;
+  return fitFrame(subject, viewport, {
+    ...MARGINS,
+    topPt: Math.min(MARGINS.topPt, maxMarginPt),
+    bottomPt: Math.min(MARGINS.bottomPt, maxMarginPt),
+  });
 }
 
 /** Magnifies the view of `subject` by `factor` about `focus`, which is in model feet. */

@@ -17,6 +17,7 @@ import type { SketchTool } from './sketchDrag';
 import { isCornerMode } from './sketchEntry';
 import type { SketchFocus } from './SketchOutline';
 import { getSketchBounds } from './sketchView';
+import { startAtBottomLeft } from './startAtBottomLeft';
 import { useSketchDraft } from './useSketchDraft';
 import { useSketchEntry, type SketchEntryControls } from './useSketchEntry';
 
@@ -113,7 +114,7 @@ export function useSketchPad(draft: DraftOf<'slab'>): SketchPad {
 
   function commitStroke(points: Point[]): void {
     const contour = fitOutline(points);
-    if (contour) replaceOutline(contour);
+    if (contour) replaceOutline(startAtBottomLeft(contour));
     else showError('stroke');
   }
 
