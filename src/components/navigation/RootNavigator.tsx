@@ -20,6 +20,7 @@ import { PlanSheetScreen } from '../screens/planSheet/PlanSheetScreen';
 import { PourScreen } from '../screens/pour/PourScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { SketchPadScreen } from '../screens/sketchPad/SketchPadScreen';
 import { TitleBlockScreen } from '../screens/titleBlock/TitleBlockScreen';
 import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { useSessionLifecycle } from '../shared/useSessionLifecycle';
@@ -69,6 +70,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="TitleBlock" component={TitleBlockScreen} />
         <Stack.Screen name="PlanSheet" component={PlanSheetScreen} />
         <Stack.Screen name="LastTruck" component={LastTruckScreen} />
+        <Stack.Screen
+          name="SketchPad"
+          component={SketchPadScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -2,6 +2,8 @@ import { budget } from './en/budget';
 import { common } from './en/common';
 import { crash } from './en/crash';
 import { cutList } from './en/cutList';
+import { describe } from './en/describe';
+import { describeReview } from './en/describeReview';
 import { drawing } from './en/drawing';
 import { elementEditor } from './en/elementEditor';
 import { exportFile } from './en/exportFile';
@@ -38,6 +40,8 @@ export const englishStrings = {
   common,
   crash,
   cutList,
+  describe,
+  describeReview,
   drawing,
   elementEditor,
   exportFile,

@@ -1,0 +1,1 @@
+export const describeReview = {} as const;
