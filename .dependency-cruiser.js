@@ -25,6 +25,7 @@ const NATIVE_SERVICE_PACKAGES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-maps',
+  'react-native-nitro-sound',
   'react-native-share',
   'react-native-view-shot',
 ];

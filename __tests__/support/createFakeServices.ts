@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { createAudioRecorderFake } from '../../dev/fakes/createAudioRecorderFake';
 import { createBillingFake } from '../../dev/fakes/createBillingFake';
 import { createGeolocationFake } from '../../dev/fakes/createGeolocationFake';
 import { createGoogleSignInFake } from '../../dev/fakes/createGoogleSignInFake';
@@ -47,6 +48,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     },
     imagePicker: { pickImage: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
     documentPicker: { pickTextFile: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    audioRecorder: createAudioRecorderFake(),
     captureView: jest.fn().mockResolvedValue(PNG_SIGNATURE),
     SiteMap: () => null,
     DatePicker: () => null,

@@ -13,11 +13,15 @@ export async function setAccountState(
   await http.post('/dev/account', { state }, { headers: { Authorization: `Bearer ${token}` } });
 }
 
-export async function setSignedInAccountState(
-  { http, tokenStore }: Services,
-  state: AccountState,
-): Promise<void> {
+export async function requireToken({ tokenStore }: Services): Promise<string> {
   const token = await tokenStore.getToken();
   if (token === null) throw new Error('No session token is stored. Sign in first.');
-  await setAccountState(http, token, state);
+  return token;
+}
+
+export async function setSignedInAccountState(
+  services: Services,
+  state: AccountState,
+): Promise<void> {
+  await setAccountState(services.http, await requireToken(services), state);
 }

@@ -8,7 +8,7 @@ import { createFaultyStorage } from '../fakes/createFaultyStorage';
 import { createGoogleSignInFake, DEFAULT_EMAIL } from '../fakes/createGoogleSignInFake';
 import { createNetworkFake } from '../fakes/createNetworkFake';
 import { rejectRequestsWhileOffline } from '../fakes/rejectRequestsWhileOffline';
-import { addAccountStateMenuItems, addCyclingMenuItem } from './devMenu';
+import { addAccountStateMenuItems, addAiMenuItems, addCyclingMenuItem } from './devMenu';
 
 /** The Android emulator reaches the computer's loopback interface at 10.0.2.2. */
 const LOCAL_API_URL = Platform.OS === 'android' ? 'http://10.0.2.2:4000' : 'http://localhost:4000';
@@ -35,12 +35,22 @@ export function createDebugServices(): Services {
   const getEmail = addCyclingMenuItem('Sign-in email', [DEFAULT_EMAIL, 'foreman@example.com']);
   const getBillingFault = addCyclingMenuItem('Billing fault', BILLING_FAULTS);
   const getStorageFault = addCyclingMenuItem('Storage fault', ['none', 'failWrite']);
+  const getMicrophoneMode = addCyclingMenuItem('Microphone', ['device', 'denied', 'failed']);
   addAccountStateMenuItems(nativeServices);
+  addAiMenuItems(nativeServices);
 
   return {
     ...nativeServices,
     storage: createFaultyStorage(nativeServices.storage, getStorageFault),
     network,
+    audioRecorder: {
+      ...nativeServices.audioRecorder,
+      async startRecording(onProgress) {
+        const mode = getMicrophoneMode();
+        if (mode !== 'device') return { status: mode };
+        return nativeServices.audioRecorder.startRecording(onProgress);
+      },
+    },
     googleSignIn: createGoogleSignInFake(getEmail),
     createBilling: (api) => createBillingFake(api, getBillingFault),
   };

@@ -1,6 +1,9 @@
 import { Alert, DevSettings } from 'react-native';
 import type { Services } from '../../src/utils/platform/services';
-import { ACCOUNT_STATES, setSignedInAccountState } from '../fakes/setAccountState';
+import { ACCOUNT_STATES, requireToken, setSignedInAccountState } from '../fakes/setAccountState';
+import { AI_OUTCOMES, postAiOutcome, postAiReadsUsed } from '../fakes/setAiState';
+
+const AI_READ_COUNTS = [0, 69, 70];
 
 /** Adds a dev menu item that steps through `values`. Returns a getter of the current value. */
 export function addCyclingMenuItem<Value extends string>(
@@ -24,6 +27,24 @@ export function addAccountStateMenuItems(services: Services): void {
         () => DevSettings.reload(),
         (error: unknown) => Alert.alert('Subscription unchanged', String(error)),
       );
+    });
+  }
+}
+
+export function addAiMenuItems(services: Services): void {
+  addCyclingMenuItem('AI result', AI_OUTCOMES, (outcome) => {
+    requireToken(services)
+      .then((token) => postAiOutcome(services.http, token, outcome))
+      .catch((error: unknown) => Alert.alert('AI result unchanged', String(error)));
+  });
+  for (const readCount of AI_READ_COUNTS) {
+    DevSettings.addMenuItem(`Set AI reads used: ${readCount}`, () => {
+      requireToken(services)
+        .then((token) => postAiReadsUsed(services.http, token, readCount))
+        .then(
+          () => DevSettings.reload(),
+          (error: unknown) => Alert.alert('Read count unchanged', String(error)),
+        );
     });
   }
 }

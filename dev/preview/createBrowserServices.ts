@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import { createHttp } from '../../src/utils/platform/createHttp';
 import type { Services } from '../../src/utils/platform/services';
+import { createAudioRecorderFake } from '../fakes/createAudioRecorderFake';
 import { createBillingFake } from '../fakes/createBillingFake';
 import { createFaultyStorage } from '../fakes/createFaultyStorage';
 import { createGeolocationFake } from '../fakes/createGeolocationFake';
@@ -16,6 +17,7 @@ import { captureBrowserView } from './captureBrowserView';
 import {
   getBillingFault,
   getGeolocationOutcome,
+  getMicrophoneResult,
   getNetworkStatus,
   getSignInEmail,
   getSignInOutcome,
@@ -49,6 +51,7 @@ export function createBrowserServices(): Services {
     share: browserShare,
     imagePicker: browserImagePicker,
     documentPicker: browserDocumentPicker,
+    audioRecorder: createAudioRecorderFake(getMicrophoneResult),
     captureView: captureBrowserView,
     SiteMap: BrowserSiteMap,
     DatePicker: FaultyDatePicker,

@@ -1,12 +1,15 @@
 import type { GoogleSignInResult, Services, ShareResult } from '../../src/utils/platform/services';
+import { MICROPHONE_RESULTS, type MicrophoneResult } from '../fakes/createAudioRecorderFake';
 import { BILLING_FAULTS, type BillingFault } from '../fakes/createBillingFake';
 import { STORAGE_FAULTS, type StorageFault } from '../fakes/createFaultyStorage';
 import { GEOLOCATION_OUTCOMES, type GeolocationOutcome } from '../fakes/createGeolocationFake';
 import { DEFAULT_EMAIL, SIGN_IN_OUTCOMES } from '../fakes/createGoogleSignInFake';
-import { ACCOUNT_STATES, setSignedInAccountState } from '../fakes/setAccountState';
+import { ACCOUNT_STATES, requireToken, setSignedInAccountState } from '../fakes/setAccountState';
+import { AI_OUTCOMES, postAiOutcome, postAiReadsUsed } from '../fakes/setAiState';
 import {
   BILLING_FAULT_KEY,
   GEOLOCATION_OUTCOME_KEY,
+  MICROPHONE_RESULT_KEY,
   NETWORK_CHANGE_EVENT,
   NETWORK_KEY,
   PICKER_FAULT_KEY,
@@ -50,6 +53,10 @@ export function getGeolocationOutcome(): GeolocationOutcome {
   return readOption(GEOLOCATION_OUTCOME_KEY, GEOLOCATION_OUTCOMES);
 }
 
+export function getMicrophoneResult(): MicrophoneResult {
+  return readOption(MICROPHONE_RESULT_KEY, MICROPHONE_RESULTS);
+}
+
 export function getShareStatus(): ShareResult['status'] {
   return readOption(SHARE_RESULT_KEY, ['shared', 'cancelled', 'diskFull', 'failed']);
 }
@@ -80,6 +87,22 @@ function bindStoredField(id: string, key: string, value: string): void {
   bindField(id, value, (nextValue) => localStorage.setItem(key, nextValue));
 }
 
+function bindAiFields(services: Services): void {
+  bindField('ai-outcome', '', (value) => {
+    const outcome = AI_OUTCOMES.find((option) => option === value);
+    if (outcome === undefined) return;
+    requireToken(services)
+      .then((token) => postAiOutcome(services.http, token, outcome))
+      .catch((error: unknown) => alert(String(error)));
+  });
+  bindField('ai-reads-used', '', (value) => {
+    void requireToken(services)
+      .then((token) => postAiReadsUsed(services.http, token, Number(value)))
+      .catch((error: unknown) => alert(String(error)))
+      .then(() => location.reload());
+  });
+}
+
 /** Connects the panel that index.html shows beside the app in a wide window. */
 export function bindDevControls(services: Services): void {
   bindStoredField('sign-in-email', SIGN_IN_EMAIL_KEY, getSignInEmail());
@@ -90,6 +113,8 @@ export function bindDevControls(services: Services): void {
   bindStoredField('render-fault', RENDER_FAULT_KEY, getRenderFault());
   bindStoredField('share-result', SHARE_RESULT_KEY, getShareStatus());
   bindStoredField('picker-fault', PICKER_FAULT_KEY, getPickerFault());
+  bindStoredField('microphone-result', MICROPHONE_RESULT_KEY, getMicrophoneResult());
+  bindAiFields(services);
   bindField('network', getNetworkStatus(), (status) => {
     localStorage.setItem(NETWORK_KEY, status);
     dispatchEvent(new Event(NETWORK_CHANGE_EVENT));

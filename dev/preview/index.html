@@ -59,6 +59,35 @@
         </select></label
       >
       <label>
+        Microphone
+        <select id="microphone-result">
+          <option value="started">Records</option>
+          <option value="denied">Permission denied</option>
+          <option value="failed">Fails to start</option>
+        </select>
+      </label>
+      <label>
+        AI result
+        <select id="ai-outcome">
+          <option value="">Set for this account…</option>
+          <option value="slab">One slab</option>
+          <option value="allTypes">All four element types</option>
+          <option value="incomplete">Drafts to fix</option>
+          <option value="nothingUnderstood">Nothing understood</option>
+          <option value="failure">Provider fails</option>
+          <option value="slow">Slow</option>
+        </select>
+      </label>
+      <label>
+        AI reads used (sets Pro)
+        <select id="ai-reads-used">
+          <option value="">Set and reload…</option>
+          <option value="0">0</option>
+          <option value="69">69</option>
+          <option value="70">70</option>
+        </select>
+      </label>
+      <label>
         Render fault
         <select id="render-fault">
           <option value="none">None</option>

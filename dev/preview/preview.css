@@ -65,7 +65,9 @@ body {
   top: 24px;
   left: calc(100% + 24px);
   width: 220px;
-  gap: 16px;
+  max-height: calc(100% - 48px);
+  overflow-y: auto;
+  gap: 10px;
   font: 14px system-ui;
 }
 

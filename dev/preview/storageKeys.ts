@@ -6,6 +6,7 @@ export const BILLING_FAULT_KEY = `${DEV_KEY_PREFIX}billingFault`;
 export const SIGN_IN_EMAIL_KEY = `${DEV_KEY_PREFIX}signInEmail`;
 export const SIGN_IN_OUTCOME_KEY = `${DEV_KEY_PREFIX}signInOutcome`;
 export const GEOLOCATION_OUTCOME_KEY = `${DEV_KEY_PREFIX}geolocationOutcome`;
+export const MICROPHONE_RESULT_KEY = `${DEV_KEY_PREFIX}microphoneResult`;
 export const NETWORK_KEY = `${DEV_KEY_PREFIX}network`;
 export const RENDER_FAULT_KEY = `${DEV_KEY_PREFIX}renderFault`;
 export const TOKEN_KEY = `${DEV_KEY_PREFIX}token`;

@@ -25,7 +25,7 @@ export async function setDevValue(page: Page, key: string, value: string): Promi
   await page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), { key, value });
 }
 
-function readToken(page: Page) {
+export function readToken(page: Page): Promise<string | null> {
   return page.evaluate((key) => localStorage.getItem(key), TOKEN_KEY);
 }
 

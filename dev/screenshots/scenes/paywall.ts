@@ -66,3 +66,8 @@ export async function showBudget(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Price book' }).tap();
   await tapButton(page, 'Unlock the price book');
 }
+
+export async function showDescribeJob(page: Page): Promise<void> {
+  await tapButton(page, 'New job');
+  await tapButton(page, 'Describe job');
+}

@@ -16,7 +16,7 @@ export type JobDetailsField = 'waste' | 'truck' | 'rebar' | 'mix';
 
 /** A feature that needs a trial or a subscription. Each has an entry in the paywall's table. */
 export type PaidFeature =
-  'savedJobs' | 'forecast' | 'planSheets' | 'exports' | 'budget' | 'sketchPad';
+  'savedJobs' | 'forecast' | 'planSheets' | 'exports' | 'budget' | 'sketchPad' | 'describeJob';
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -24,6 +24,8 @@ export type RootStackParamList = {
   JobDetails: { jobId: string; field?: JobDetailsField };
   ElementEditor: { elementId: string; isShortcut: boolean };
   SketchPad: { elementId: string };
+  Describe: { jobId: string };
+  DescribeReview: { jobId: string };
   Location: { jobId: string };
   Weather: { jobId: string };
   Results: { jobId: string };

@@ -2,6 +2,7 @@ import { createServerBilling } from '../api/billing';
 import type { BuildConfiguration } from './buildConfiguration';
 import { captureNativeView } from './captureNativeView';
 import { createHttp } from './createHttp';
+import { createNativeAudioRecorder } from './createNativeAudioRecorder';
 import { createNativeCrashReporter } from './createNativeCrashReporter';
 import { createNativeDocumentPicker } from './createNativeDocumentPicker';
 import { createNativeFileStore } from './createNativeFileStore';
@@ -20,6 +21,7 @@ import type { Services } from './services';
 
 export function createNativeServices(buildConfiguration: BuildConfiguration): Services {
   const crashReporter = createNativeCrashReporter(buildConfiguration.bugsnagApiKey);
+  const fileStore = createNativeFileStore();
   return {
     configuration: { textScale: 1 },
     storage: createNativeStorage(),
@@ -32,10 +34,11 @@ export function createNativeServices(buildConfiguration: BuildConfiguration): Se
     haptics: createNativeHaptics(),
     clock: { getTimeMs: () => Date.now() },
     geolocation: createNativeGeolocation(),
-    fileStore: createNativeFileStore(),
+    fileStore,
     share: createNativeShare(crashReporter),
     imagePicker: createNativeImagePicker(),
     documentPicker: createNativeDocumentPicker(),
+    audioRecorder: createNativeAudioRecorder(fileStore, crashReporter),
     captureView: captureNativeView,
     SiteMap: createNativeSiteMap(buildConfiguration.googleMapsAndroidApiKey),
     DatePicker: NativeDatePicker,

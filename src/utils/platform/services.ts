@@ -130,6 +130,33 @@ export interface DocumentPicker {
   pickTextFile(maxBytes: number): Promise<DocumentPickerResult>;
 }
 
+export interface RecordingProgress {
+  durationMs: number;
+  /** The input level, from 0 (silence) to 1. */
+  level: number;
+}
+
+/** An m4a file that persists across launches, until `removeRecording`. */
+export interface Recording {
+  fileName: string;
+  durationMs: number;
+}
+
+export interface RecordingStartResult {
+  status: 'started' | 'denied' | 'failed';
+}
+
+/** Makes one recording at a time. Only `appendRecording` rejects. */
+export interface AudioRecorder {
+  /** Requests the permission if needed, then calls `onProgress` about every 100 ms. */
+  startRecording(onProgress: (progress: RecordingProgress) => void): Promise<RecordingStartResult>;
+  /** Returns null if no recording is in progress or no audio was captured. */
+  stopRecording(): Promise<Recording | null>;
+  /** Adds the file as a multipart field. Rejects if the file does not exist. */
+  appendRecording(formData: FormData, fieldName: string, recording: Recording): Promise<void>;
+  removeRecording(recording: Recording): Promise<void>;
+}
+
 /** Everything that the app needs from the device. An entry point creates it and passes it to App. */
 export interface Services {
   configuration: Configuration;
@@ -148,6 +175,7 @@ export interface Services {
   share: Share;
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;
+  audioRecorder: AudioRecorder;
   /** Returns a PNG of `view`, which must be mounted and have `collapsable={false}`. */
   captureView(view: View, options: { widthPx: number }): Promise<Uint8Array>;
   SiteMap: ComponentType<SiteMapProps>;

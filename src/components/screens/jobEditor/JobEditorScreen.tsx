@@ -20,7 +20,10 @@ import { Screen, ScreenContent } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Sheet } from '../../ui/Sheet';
+import { Column, Row } from '../../ui/Stack';
 import { StatusView } from '../../ui/StatusView';
+import { useTextScale } from '../../ui/useTextScale';
+import { DescribeButton } from './DescribeButton';
 import { ElementList } from './ElementList';
 import { JobSummaryCard } from './JobSummaryCard';
 import { LimitNotice } from './LimitNotice';
@@ -28,6 +31,9 @@ import { OrderFooter } from './OrderFooter';
 import { PourList } from './PourList';
 import { SaveStatus } from './SaveStatus';
 import { useJobLimits } from './useJobLimits';
+
+/** Two buttons share a row if each gets this width at 100% text. */
+const MIN_BUTTON_WIDTH_PT = 156;
 
 export function JobEditorScreen({
   navigation,
@@ -43,6 +49,7 @@ export function JobEditorScreen({
   const requireEditable = useRequireEditable(jobId);
   const limits = useJobLimits(jobId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const buttonCellStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH_PT * useTextScale() };
 
   if (!job || !order) return null;
 
@@ -66,16 +73,24 @@ export function JobEditorScreen({
           <>
             <StatusView title={t('jobEditor.emptyTitle')} message={t('jobEditor.emptyMessage')} />
             <ElementShortcuts onSelect={addElement} />
+            <DescribeButton jobId={jobId} checkAddition={limits.checkAddition} />
           </>
         ) : (
           <>
             <SectionTitle>{t('jobEditor.elements')}</SectionTitle>
             <ElementList job={job} order={order} checkAddition={limits.checkAddition} />
-            <Button
-              icon={isEditable ? Plus : Lock}
-              label={t('jobEditor.addElement')}
-              onPress={() => requireEditable(() => setIsPickerOpen(limits.checkAddition()))}
-            />
+            <Row gap={10} isWrapping>
+              <Column style={buttonCellStyle}>
+                <Button
+                  icon={isEditable ? Plus : Lock}
+                  label={t('jobEditor.addElement')}
+                  onPress={() => requireEditable(() => setIsPickerOpen(limits.checkAddition()))}
+                />
+              </Column>
+              <Column style={buttonCellStyle}>
+                <DescribeButton jobId={jobId} checkAddition={limits.checkAddition} />
+              </Column>
+            </Row>
             {hasPourControls(job) && (
               <PourList
                 job={job}

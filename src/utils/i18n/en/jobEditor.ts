@@ -17,6 +17,7 @@ export const jobEditor = {
   emptyMessage: 'Pick one and enter its size. Add as many as the job has.',
   elements: 'Elements',
   addElement: 'Add element',
+  describeJob: 'Describe job',
   pours_one: 'Pour\u00A0{{pourNumbers}}',
   pours_other: 'Pours\u00A0{{pourNumbers}}',
   moreFor: 'More for {{name}}',

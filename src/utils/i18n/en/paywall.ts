@@ -31,6 +31,12 @@ export const paywall = {
       title: 'Sketch pad and curves',
       description: 'Draw any slab, drag its edges and bow them into arcs.',
     },
+    describeJob: {
+      headline: 'Just say the job',
+      pitch: 'Talk or type. Check the drafts and add them.',
+      title: 'Describe a job by voice or text',
+      description: 'AI drafts slabs, foundations, steps and piers. 70 reads a month.',
+    },
     forecast: {
       headline: 'Pick the right day',
       pitch: 'See the freeze before you book the truck.',
@@ -40,6 +46,7 @@ export const paywall = {
   },
   sampleDays: { rain: 'Mon', wind: 'Tue', best: 'Wed', cool: 'Thu', cold: 'Fri' },
   sampleJobs: { foundation: 'Alder St. ranch', slab: 'Patio', steps: 'Stoop' },
+  sampleDescription: '“Thirty by twenty patio, four inches thick.”',
   sampleSheet: { company: 'Your company', license: 'Your license no.', number: 'S-1' },
   sampleFiles: { csv: 'CSV', pdf: 'PDF', dxf: 'DXF' },
   sampleBudget: {
