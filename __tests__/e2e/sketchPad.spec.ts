@@ -1,4 +1,7 @@
+import type { Page } from '@playwright/test';
+import { setSubscription, signIn } from './support/account';
 import { pressKeys, tapButton } from './support/actions';
+import { getJobRow, listServerJobs } from './support/savedJobs';
 import {
   drawRoughL,
   drawStroke,
@@ -12,10 +15,31 @@ import {
   startCrossingDrag,
   startTouch,
 } from './support/sketchPad';
-import { getOrderBar } from './support/slabEditor';
+import { enterSlab, getOrderBar } from './support/slabEditor';
 import { expect, test } from './support/test';
 
 const RECTANGLE = { lengthFt: 20, widthFt: 10 };
+/** The scale at which the pad shows RECTANGLE. */
+const POINTS_PER_FOOT = 13.9;
+
+async function getTopRightCorner(page: Page) {
+  const { x, y } = await getTopSideMidpoint(page, 3);
+  return { x: x + 10 * POINTS_PER_FOOT, y };
+}
+
+/** Ends in the slab editor with the L of 3.67 yd³, and returns the subscriber's email address. */
+async function sketchBowedL(page: Page) {
+  await page.goto('/');
+  const { email } = await signIn(page, { state: 'pro' });
+  await pressKeys(page, 'Slab', 'Sketch');
+  await page.getByRole('img', { name: 'Sketch of the slab' }).waitFor();
+  await sketchExactL(page);
+  const touch = await startBowDrag(page);
+  await touch.release();
+  await tapButton(page, 'Done');
+  await getOrderBar(page).waitFor();
+  return email;
+}
 
 test('a drawn L with typed lengths and one bowed side is 3.67 yd³', async ({ page }) => {
   await openSketchPad(page);
@@ -102,4 +126,55 @@ test('closing with the keypad open keeps a typed bow', async ({ page }) => {
   await tapButton(page, 'Close');
 
   await expect(getOrderBar(page)).toContainText('239 sq ft');
+});
+
+test('a dragged corner moves alone', async ({ page }) => {
+  await openSketchPad(page, RECTANGLE);
+  const corner = await getTopRightCorner(page);
+  await drawStroke(page, corner, { x: corner.x, y: corner.y - 5 * POINTS_PER_FOOT });
+
+  await expect(getAreaLabel(page)).toContainText('250 sq ft');
+});
+
+test('the Remove tool removes a tapped corner', async ({ page }) => {
+  await openSketchPad(page, RECTANGLE);
+  await selectTool(page, 'Remove');
+  const { x, y } = await getTopRightCorner(page);
+  await page.touchscreen.tap(x, y);
+
+  await expect(getAreaLabel(page)).toContainText('100 sq ft');
+});
+
+test('Sketch opens the paywall for a free user', async ({ page }) => {
+  await page.goto('/');
+  await enterSlab(page, 20, 10);
+  await tapButton(page, /^Sketch/);
+
+  await expect(page.getByText('Draw it with a finger')).toBeVisible();
+});
+
+test.describe('a sketched slab with an arc, after expiry', () => {
+  test.beforeEach(async ({ page }) => {
+    const email = await sketchBowedL(page);
+    await tapButton(page, 'Done');
+    await expect.poll(async () => (await listServerJobs(email))[0]?.job.elements.length).toBe(1);
+    await tapButton(page, 'Back');
+    await setSubscription(email, 'expired');
+    await page.reload();
+    await getJobRow(page, 'Untitled job').tap();
+    await page.getByRole('button', { name: 'Copy to draft' }).waitFor();
+  });
+
+  test('keeps its volume in Results', async ({ page }) => {
+    await tapButton(page, 'Results');
+
+    await expect(page.getByText(/3\.67 exact/).filter({ visible: true })).toBeVisible();
+  });
+
+  test('keeps its volume in the slab editor of a draft copy', async ({ page }) => {
+    await tapButton(page, 'Copy to draft');
+    await tapButton(page, /^Slab.*, /);
+
+    await expect(getOrderBar(page)).toContainText('3.67');
+  });
 });

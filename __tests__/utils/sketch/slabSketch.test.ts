@@ -9,7 +9,11 @@ import {
 import { changePointEntry } from '../../../src/utils/job/forms/slab/editOutline';
 import { readSlabForm } from '../../../src/utils/job/forms/slab/readSlabForm';
 import type { SlabForm } from '../../../src/utils/job/forms/slab/slabForm';
-import { applySketchToForm, createSketchFromForm } from '../../../src/utils/sketch/slabSketch';
+import {
+  adoptFormDetails,
+  applySketchToForm,
+  createSketchFromForm,
+} from '../../../src/utils/sketch/slabSketch';
 import { CASE_JOBS } from '../../fixtures/caseJobs';
 import { createRectangleSlab, parsePoints } from '../../fixtures/elements';
 import { L_PATIO_POINTS, parseSketch, RECTANGLE_POINTS } from '../../fixtures/sketches';
@@ -86,5 +90,17 @@ describe('applySketchToForm', () => {
     const sketch = { ...PATIO, thickEdges: shiftedEdges };
     const form = applySketchToForm(createRectangleForm({ thickEdges }), sketch);
     expect(readParams(form).thickEdges).toEqual(shiftedEdges);
+  });
+});
+
+describe('adoptFormDetails', () => {
+  it('thickens every edge of a first outline when the form asks for it', () => {
+    const form = { ...EMPTY_FORM, edges: { ...EMPTY_FORM.edges, isEveryEdgeThickened: true } };
+    const { thickEdges } = adoptFormDetails(form, PATIO);
+    expect(thickEdges.map(({ edgeIndex }) => edgeIndex)).toEqual([0, 1, 2, 3, 4, 5]);
+  });
+
+  it('returns the same sketch when the form has no details', () => {
+    expect(adoptFormDetails(EMPTY_FORM, PATIO)).toBe(PATIO);
   });
 });

@@ -2,19 +2,13 @@ import { convertHeightToBulge } from '../geometry/arc';
 import type { Contour } from '../geometry/contour';
 import { translatePoint, type Point } from '../geometry/point';
 import { replaceAt } from '../job/forms/lists';
+import { getCyclicItem } from './cyclic';
 import { addCorner, removeCorner, replaceOutline } from './editTopology';
 import { isSketchValid } from './isSketchValid';
 import { scaleSketch } from './scaleSketch';
 import { setEdgeLength } from './setEdgeLength';
 import type { Sketch } from './sketch';
-import {
-  getChord,
-  getCyclicItem,
-  getDirection,
-  getDotProduct,
-  measureChordFt,
-  roundPoint,
-} from './vectors';
+import { getChord, getDirection, getDotProduct, measureChordFt, roundPoint } from './vectors';
 
 /**
  * `offsetFt` and `heightFt` are positive outward. On an arc, `lengthFt` is the chord, from corner to

@@ -3,8 +3,9 @@ import { listEdges, type Contour } from '../geometry/contour';
 import { getPointOnEdge } from '../geometry/edge';
 import type { Point } from '../geometry/point';
 import { insertAt, removeAt, replaceAt } from '../job/forms/lists';
+import { getCyclicItem } from './cyclic';
 import { createSketch, type Sketch } from './sketch';
-import { getCyclicItem, roundPoint } from './vectors';
+import { roundPoint } from './vectors';
 
 type ThickSize = Pick<ThickEdge, 'widthIn' | 'depthIn'>;
 

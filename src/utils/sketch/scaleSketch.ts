@@ -1,6 +1,7 @@
 import { interpolatePoint, type Point } from '../geometry/point';
+import { getCyclicItem } from './cyclic';
 import type { Sketch } from './sketch';
-import { getCyclicItem, measureChordFt, roundPoint } from './vectors';
+import { measureChordFt, roundPoint } from './vectors';
 
 /** Scales the outline and its cutouts about the first corner, so that one chord is `lengthFt`. */
 export function scaleSketch(sketch: Sketch, edgeIndex: number, lengthFt: number): Sketch {

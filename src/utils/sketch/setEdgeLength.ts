@@ -1,13 +1,13 @@
 import { translatePoint } from '../geometry/point';
 import { replaceAt } from '../job/forms/lists';
 import { closeSides, type Side } from './closeSides';
+import { getCyclicItem } from './cyclic';
 import { isSketchValid } from './isSketchValid';
 import { scaleSketch } from './scaleSketch';
 import type { Sketch } from './sketch';
 import {
   getChord,
   getCrossProduct,
-  getCyclicItem,
   getDirection,
   getDotProduct,
   measureChordFt,

@@ -74,3 +74,9 @@ export function applySketchToForm(form: SlabForm, sketch: Sketch): SlabForm {
     cutouts: updateCutouts(form, sketch),
   };
 }
+
+/** Gives a first outline the thickened edges and cutouts that `form` held before it had a size. */
+export function adoptFormDetails(form: SlabForm, sketch: Sketch): Sketch {
+  const adopted = createSketchFromForm(applySketchToForm(form, sketch));
+  return adopted && adopted.thickEdges.length + adopted.cutouts.length > 0 ? adopted : sketch;
+}

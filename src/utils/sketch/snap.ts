@@ -4,13 +4,8 @@ import { getHeadingDirection } from '../geometry/traverse';
 import { METERS_PER_FOOT } from '../units/metricFactors';
 import { convertFeetToNm, convertNmToFeet } from '../units/nanometers';
 import type { UnitSystem } from '../units/unitSystem';
-import {
-  getCrossProduct,
-  getCyclicItem,
-  getDotProduct,
-  roundPoint,
-  subtractPoints,
-} from './vectors';
+import { getCyclicItem } from './cyclic';
+import { getCrossProduct, getDotProduct, roundPoint, subtractPoints } from './vectors';
 
 export interface CornerSnap {
   point: Point;

@@ -1,5 +1,6 @@
 import { measureDistanceFt, type LineSegment, type Point } from '../geometry/point';
 import { convertFeetToNm, convertNmToFeet } from '../units/nanometers';
+import { getCyclicItem } from './cyclic';
 
 export function getDotProduct(first: Point, second: Point): number {
   return first.x * second.x + first.y * second.y;
@@ -22,13 +23,6 @@ export function getDirection({ start, end }: LineSegment): Point {
 /** Rounds to whole nanometers, which removes floating-point residue. Adding 0 turns -0 into 0. */
 export function roundPoint({ x, y }: Point): Point {
   return { x: convertNmToFeet(convertFeetToNm(x)) + 0, y: convertNmToFeet(convertFeetToNm(y)) + 0 };
-}
-
-/** Indexes a non-empty cyclic list: -1 is the last item, and `items.length` is the first. */
-export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  const item = items[(index + items.length) % items.length];
-  if (item === undefined) throw new RangeError(`No index ${index} in ${items.length} items`);
-  return item;
 }
 
 /** The straight segment between the corners of edge `edgeIndex`, which wraps around. */

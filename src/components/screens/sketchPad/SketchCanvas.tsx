@@ -7,6 +7,7 @@ import { useTheme } from 'styled-components/native';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import { convertToModel, type Viewport } from '../../../utils/drawing/frame';
 import { createContourPath } from '../../../utils/drawing/svgPath';
+import type { Bounds } from '../../../utils/geometry/bounds';
 import type { Point } from '../../../utils/geometry/point';
 import { getSnapStepFt } from '../../../utils/sketch/snap';
 import { BlueprintGrid } from '../../drawing/BlueprintGrid';
@@ -61,15 +62,20 @@ export function SketchCanvas({ pad, job, element, viewport }: SketchCanvasProps)
     }
   }
 
+  /** On iOS a one-finger drag stays active when a second finger lands, so it is canceled here. */
+  function changeView(transformBounds: (bounds: Bounds) => Bounds): void {
+    endDrag(true);
+    pad.changeView(transformBounds);
+  }
+
   const gesture = useSketchGestures(fingerPosition, {
     onDragStart: startDrag,
     onDragMove: moveDrag,
     onDragEnd: endDrag,
     onTap: handleTap,
     onZoom: (factor, focusPt) =>
-      pad.changeView((bounds) => zoomBounds(bounds, factor, convertToModel(focusPt, frame))),
-    onPan: (changePt) =>
-      pad.changeView((bounds) => panBounds(bounds, changePt, frame.pointsPerFoot)),
+      changeView((bounds) => zoomBounds(bounds, factor, convertToModel(focusPt, frame))),
+    onPan: (changePt) => changeView((bounds) => panBounds(bounds, changePt, frame.pointsPerFoot)),
   });
 
   const handleDrag = drag?.type === 'handle' ? drag : null;

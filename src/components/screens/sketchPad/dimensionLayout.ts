@@ -3,8 +3,9 @@ import { createLineSetPath } from '../../../utils/drawing/svgPath';
 import { listEdges } from '../../../utils/geometry/contour';
 import { getEdgeMidpoint, type Edge } from '../../../utils/geometry/edge';
 import { translatePoint, type Point } from '../../../utils/geometry/point';
+import { getCyclicItem } from '../../../utils/sketch/cyclic';
 import type { Sketch } from '../../../utils/sketch/sketch';
-import { getCrossProduct, getCyclicItem, getDirection } from '../../../utils/sketch/vectors';
+import { getCrossProduct, getDirection } from '../../../utils/sketch/vectors';
 import { getOutwardNormal, measureChordFt } from './edgeMeasures';
 
 const LINE_OFFSET_PT = 32;

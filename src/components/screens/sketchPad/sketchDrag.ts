@@ -4,10 +4,10 @@ import type { Edge } from '../../../utils/geometry/edge';
 import type { Point } from '../../../utils/geometry/point';
 import type { Formatter } from '../../../utils/i18n/createFormatter';
 import type { SketchEdit } from '../../../utils/sketch/applyEdit';
+import { getCyclicItem } from '../../../utils/sketch/cyclic';
 import { findNearestCorner, findNearestEdge } from '../../../utils/sketch/hitTest';
 import type { Sketch } from '../../../utils/sketch/sketch';
 import { snapCorner, snapLength } from '../../../utils/sketch/snap';
-import { getCyclicItem } from '../../../utils/sketch/vectors';
 import { INCHES_PER_FOOT } from '../../../utils/units/nanometers';
 import { getEdgeRatio, getOutwardNormal, measureBowFt, measureChordFt } from './edgeMeasures';
 

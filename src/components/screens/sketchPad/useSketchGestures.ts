@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -27,7 +28,7 @@ interface SketchGestureHandlers {
 export function useSketchGestures(
   fingerPosition: SharedValue<Point>,
   handlers: SketchGestureHandlers,
-): ReturnType<typeof useSimultaneousGestures> {
+): ReturnType<typeof useCompetingGestures> {
   const onDragStart = useStableCallback(handlers.onDragStart);
   const onDragMove = useStableCallback(handlers.onDragMove);
   const onDragEnd = useStableCallback(handlers.onDragEnd);
@@ -66,6 +67,8 @@ export function useSketchGestures(
   const drag = usePanGesture(dragConfig);
   const tap = useTapGesture({
     maxDistance: DRAG_THRESHOLD_PT,
+    // Otherwise the tap cancels the press of a dimension label on Android and iOS.
+    cancelsJSResponder: false,
     onActivate: ({ x, y }) => {
       'worklet';
       scheduleOnRN(onTap, { x, y });
@@ -85,5 +88,6 @@ export function useSketchGestures(
       scheduleOnRN(onPan, { x: changeX, y: changeY });
     },
   });
-  return useSimultaneousGestures(drag, tap, pinch, pan);
+  // A tap measures the centroid of its pointers, so a symmetric pinch must cancel it.
+  return useCompetingGestures(tap, useSimultaneousGestures(drag, pinch, pan));
 }

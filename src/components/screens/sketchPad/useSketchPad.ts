@@ -11,13 +11,15 @@ import {
   undoSketch,
   type SketchHistory,
 } from '../../../utils/sketch/history';
+import { moveToOrigin } from '../../../utils/sketch/moveToOrigin';
 import type { Sketch } from '../../../utils/sketch/sketch';
+import { adoptFormDetails } from '../../../utils/sketch/slabSketch';
+import { startAtBottomLeft } from '../../../utils/sketch/startAtBottomLeft';
 import { useServices } from '../../shared/ServicesContext';
 import type { SketchTool } from './sketchDrag';
 import { isCornerMode } from './sketchEntry';
 import type { SketchFocus } from './SketchOutline';
 import { getSketchBounds } from './sketchView';
-import { startAtBottomLeft } from './startAtBottomLeft';
 import { useSketchDraft } from './useSketchDraft';
 import { useSketchEntry, type SketchEntryControls } from './useSketchEntry';
 
@@ -106,16 +108,22 @@ export function useSketchPad(draft: DraftOf<'slab'>): SketchPad {
       showError('crossing');
       return;
     }
-    commitHistory(pushSketch(history, result.sketch));
-    setDrawnSketch(result.sketch);
+    const nextSketch = isEmpty ? adoptFormDetails(draft.form, result.sketch) : result.sketch;
+    commitHistory(pushSketch(history, nextSketch));
+    setDrawnSketch(nextSketch);
     setSelectedTool('move');
     setZoomedBounds(null);
   }
 
   function commitStroke(points: Point[]): void {
-    const contour = fitOutline(points);
-    if (contour) replaceOutline(startAtBottomLeft(contour));
-    else showError('stroke');
+    const fittedContour = fitOutline(points);
+    if (!fittedContour) {
+      showError('stroke');
+      return;
+    }
+    const contour = startAtBottomLeft(fittedContour);
+    // An outline that is drawn around cutouts keeps its position relative to them.
+    replaceOutline(sketch.cutouts.length > 0 ? contour : moveToOrigin(contour));
   }
 
   function selectTool(nextTool: SketchTool): void {

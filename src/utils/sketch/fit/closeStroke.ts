@@ -1,5 +1,5 @@
 import { measureDistanceFt, type Point } from '../../geometry/point';
-import { getCyclicItem } from './cyclic';
+import { getCyclicItem } from '../cyclic';
 import { measurePolylineLength, removeClosePoints, resamplePolyline } from './polyline';
 import { measureSignedArea } from './signedArea';
 

@@ -1,6 +1,6 @@
 import type { Contour } from '../../geometry/contour';
 import { interpolatePoint, measureDistanceFt, type Point } from '../../geometry/point';
-import { getCyclicItem } from './cyclic';
+import { getCyclicItem } from '../cyclic';
 import { fitCircle, sumMoments } from './leastSquares';
 import { getMiddlePoint } from './polyline';
 import { getHeadingDeg, intersectLines, wrapAngleDeg, type Line, type Segment } from './segment';

@@ -1,5 +1,5 @@
 import { interpolatePoint, measureDistanceFt, type Point } from '../../geometry/point';
-import { getCyclicItem } from './cyclic';
+import { getCyclicItem } from '../cyclic';
 
 export function measurePolylineLength(points: readonly Point[]): number {
   return points.reduce(

@@ -1,6 +1,7 @@
 import type { Point } from '../../geometry/point';
 import { getHeadingDirection } from '../../geometry/traverse';
-import { getCyclicItem } from './cyclic';
+import { getCyclicItem } from '../cyclic';
+import { getCrossProduct } from '../vectors';
 import { fitLine, sumMoments } from './leastSquares';
 
 export interface Line {
@@ -52,8 +53,4 @@ export function intersectLines(first: Line, second: Line): Point {
     x: (firstOffset * secondDirection.x - secondOffset * firstDirection.x) / determinant,
     y: (firstOffset * secondDirection.y - secondOffset * firstDirection.y) / determinant,
   };
-}
-
-function getCrossProduct(first: Point, second: Point): number {
-  return first.x * second.y - first.y * second.x;
 }

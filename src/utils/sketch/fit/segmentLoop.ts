@@ -1,5 +1,5 @@
 import type { Point } from '../../geometry/point';
-import { getCyclicItem, rotateItems } from './cyclic';
+import { getCyclicItem, rotateItems } from '../cyclic';
 import { addToMoments, fitCircle, measureLineSquaredError, sumMoments } from './leastSquares';
 import { measurePolylineLength } from './polyline';
 import { createStraightSegment, type Segment } from './segment';

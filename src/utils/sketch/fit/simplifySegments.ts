@@ -1,5 +1,5 @@
 import { measureDistanceFt } from '../../geometry/point';
-import { getCyclicItem, rotateItems } from './cyclic';
+import { getCyclicItem, rotateItems } from '../cyclic';
 import { fitCircle, sumMoments } from './leastSquares';
 import { measurePolylineLength } from './polyline';
 import {

@@ -1,4 +1,4 @@
-import { startAtBottomLeft } from '../../../../src/components/screens/sketchPad/startAtBottomLeft';
+import { startAtBottomLeft } from '../../../src/utils/sketch/startAtBottomLeft';
 
 const CONTOUR = {
   outline: [
