@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createOpenApiDocument } from '../src/createOpenApiDocument.js';
+import { readDescriptionRoute } from '../src/features/ai/routes.js';
 import { renameItemRoute } from './support/renameItemRoute.js';
 
 const document = createOpenApiDocument([renameItemRoute]);
@@ -15,6 +16,15 @@ it('describes the path and query parameters of a route', () => {
 it('describes the request body of a route', () => {
   expect(operation?.requestBody).toMatchObject({
     content: { 'application/json': { schema: { required: ['name'] } } },
+  });
+});
+
+it('describes both encodings of a route with a multipart body', () => {
+  const { paths } = createOpenApiDocument([readDescriptionRoute]);
+
+  expect(paths?.['/ai/read']?.post?.requestBody).toHaveProperty('content', {
+    'application/json': { schema: { $ref: '#/components/schemas/TextReadRequest' } },
+    'multipart/form-data': { schema: { $ref: '#/components/schemas/AudioReadRequest' } },
   });
 });
 

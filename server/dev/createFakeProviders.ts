@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '../src/addDays.js';
 import type { Clock } from '../src/dependencies.js';
 import type { Providers } from '../src/providers/providers.js';
+import { createFakeDescriptionReader } from './createFakeDescriptionReader.js';
 import { createFakeWeatherProvider } from './createFakeWeatherProvider.js';
 import { loadFakeSite } from './fakeSites.js';
 
@@ -29,5 +30,6 @@ export function createFakeProviders(clock: Clock): Providers {
     seismicProvider: {
       fetchCategory: async (coordinates) => (await loadFakeSite(coordinates)).category,
     },
+    descriptionReader: createFakeDescriptionReader(),
   };
 }

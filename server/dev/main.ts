@@ -2,6 +2,7 @@ import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/createLogger.js';
 import { createDependencies, systemClock } from '../src/dependencies.js';
 import { createGoogleTokenVerifier } from '../src/providers/createGoogleTokenVerifier.js';
+import { createOpenAiReader } from '../src/providers/createOpenAiReader.js';
 import { createOpenMeteoProvider } from '../src/providers/createOpenMeteoProvider.js';
 import { createUsgsProvider } from '../src/providers/createUsgsProvider.js';
 import { startServer } from '../src/startServer.js';
@@ -30,6 +31,12 @@ if (process.env.OPEN_METEO_API_KEY) {
 }
 if (process.env.USGS_URL) {
   providers.seismicProvider = createUsgsProvider(config);
+}
+if (config.openAiApiKey) {
+  providers.descriptionReader = createOpenAiReader({
+    ...config,
+    openAiApiKey: config.openAiApiKey,
+  });
 }
 const logger = createLogger(config.logLevel);
 const dependencies = createDependencies({ config, logger, providers, clock: systemClock });

@@ -24,6 +24,10 @@ const environmentSchema = z.object({
   USGS_URL: httpUrlSchema.default(
     'https://earthquake.usgs.gov/ws/building-codes/asce7-22/calculate',
   ),
+  OPENAI_API_KEY: z.string().optional(),
+  OPENAI_URL: httpUrlSchema.default('https://api.openai.com/v1'),
+  OPENAI_TRANSCRIPTION_MODEL: z.string().min(1).default('gpt-transcribe'),
+  OPENAI_EXTRACTION_MODEL: z.string().min(1).default('gpt-6-luna'),
   TRUSTED_PROXY_COUNT: integerSchema.default(0),
   SIGN_IN_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(30),
   PURCHASE_LIMIT_PER_MINUTE: integerSchema.pipe(z.number().min(1)).default(10),
@@ -44,6 +48,11 @@ export interface Config {
   openMeteoApiKey: string;
   openMeteoUrl: string;
   usgsUrl: string;
+  /** Null if the variable is unset or empty. */
+  openAiApiKey: string | null;
+  openAiUrl: string;
+  openAiTranscriptionModel: string;
+  openAiExtractionModel: string;
   trustedProxyCount: number;
   signInLimitPerMinute: number;
   purchaseLimitPerMinute: number;
@@ -72,6 +81,10 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     openMeteoApiKey: result.data.OPEN_METEO_API_KEY,
     openMeteoUrl: result.data.OPEN_METEO_URL,
     usgsUrl: result.data.USGS_URL,
+    openAiApiKey: result.data.OPENAI_API_KEY || null,
+    openAiUrl: result.data.OPENAI_URL,
+    openAiTranscriptionModel: result.data.OPENAI_TRANSCRIPTION_MODEL,
+    openAiExtractionModel: result.data.OPENAI_EXTRACTION_MODEL,
     trustedProxyCount: result.data.TRUSTED_PROXY_COUNT,
     signInLimitPerMinute: result.data.SIGN_IN_LIMIT_PER_MINUTE,
     purchaseLimitPerMinute: result.data.PURCHASE_LIMIT_PER_MINUTE,

@@ -1,4 +1,5 @@
 import { accountRoutes } from './features/accounts/routes.js';
+import { readDescriptionRoute } from './features/ai/routes.js';
 import { companyRoutes } from './features/company/routes.js';
 import { getForecastRoute } from './features/forecast/routes.js';
 import { getHealthRoute } from './features/health/routes.js';
@@ -20,4 +21,5 @@ export const routes: readonly Route[] = [
   getForecastRoute,
   getSeismicRoute,
   ...placeRoutes,
+  readDescriptionRoute,
 ];

@@ -1,4 +1,4 @@
-import { Router, type Request, type RequestHandler } from 'express';
+import { Router, type Request, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import {
@@ -11,6 +11,7 @@ import { ApiError } from './apiError.js';
 import type { Access, RequestSchemas, Route } from './defineRoute.js';
 import { handleError, handleUnknownRoute } from './errorHandlers.js';
 import { parseJsonBody } from './parseJsonBody.js';
+import { parseMultipartBody } from './parseMultipartBody.js';
 
 /** Bounds the response size: an invalid body can have an issue for each array entry. */
 const MAX_REPORTED_ISSUE_COUNT = 20;
@@ -21,7 +22,7 @@ function convertToExpressPath(openApiPath: string): string {
 
 function parseRequestPart<Output>(
   request: Request,
-  part: keyof RequestSchemas,
+  part: 'params' | 'query' | 'body',
   schema: z.ZodType<Output>,
 ): Output {
   const result = schema.safeParse(request[part]);
@@ -36,6 +37,22 @@ function parseRequestPart<Output>(
     message: `Validation of the request ${part} failed.`,
     details: { issues },
   });
+}
+
+async function readBody(
+  request: Request,
+  response: Response,
+  { body, multipartBody }: RequestSchemas,
+): Promise<unknown> {
+  if (multipartBody && request.is('multipart/form-data')) {
+    await parseMultipartBody(request, response);
+    return parseRequestPart(request, 'body', multipartBody);
+  }
+  if (body) {
+    await parseJsonBody(request, response);
+    return parseRequestPart(request, 'body', body);
+  }
+  return undefined;
 }
 
 async function identifyCaller(
@@ -61,7 +78,7 @@ function createRequestHandler(
   authenticate: Authenticator,
   dependencies: Dependencies,
 ): RequestHandler {
-  const { params, query, body } = route.request;
+  const { params, query } = route.request;
   return async (request, response) => {
     const authentication = await identifyCaller(
       route.access,
@@ -71,16 +88,13 @@ function createRequestHandler(
     if (authentication && route.access === 'paid') {
       requirePaidTier(authentication.user, dependencies.clock.getNow());
     }
-    if (body) {
-      await parseJsonBody(request, response);
-    }
     const parsedRequest = {
       ...authentication,
       // `request.ip` is undefined once the client has disconnected.
       ipAddress: request.ip ?? 'unknown',
       params: params && parseRequestPart(request, 'params', params),
       query: query && parseRequestPart(request, 'query', query),
-      body: body && parseRequestPart(request, 'body', body),
+      body: await readBody(request, response, route.request),
     };
     const result = await route.handleRequest(parsedRequest, dependencies);
     response.set('Cache-Control', 'no-store');

@@ -12,10 +12,17 @@ export interface RequestSchemas {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The multipart/form-data alternative to the JSON `body`. Its one file is a Buffer. */
+  multipartBody?: z.ZodObject;
 }
 
+/** A multipart body is passed as `body`, like its JSON alternative. */
+type ParsedPartName<Part> = Part extends 'multipartBody' ? 'body' : Part;
+
 /** The parsed value of each request part that `Schemas` declares. */
-type ParsedRequest<Schemas> = { [Part in keyof Schemas]: z.output<Schemas[Part]> };
+type ParsedRequest<Schemas> = {
+  [Part in keyof Schemas as ParsedPartName<Part>]: z.output<Schemas[Part]>;
+};
 
 /** What the handler knows about the sender at each access level. */
 type Caller<RouteAccess extends Access> = { ipAddress: string } & (RouteAccess extends 'public'

@@ -35,8 +35,9 @@ function describeJsonContent(schema: z.ZodType): ZodContentObject {
 
 /** Converts `route` to an OpenAPI operation. */
 export function describeRoute(route: Route): RouteConfig {
-  const { params, query, body } = route.request;
+  const { params, query, body, multipartBody } = route.request;
   const { status, description, schema } = route.response;
+  const multipartContent = multipartBody && { 'multipart/form-data': { schema: multipartBody } };
   const errorContent = describeJsonContent(apiErrorSchema);
 
   const responses: RouteConfig['responses'] = {
@@ -56,7 +57,10 @@ export function describeRoute(route: Route): RouteConfig {
     request: {
       params,
       query,
-      body: body && { required: true, content: describeJsonContent(body) },
+      body: body && {
+        required: true,
+        content: { ...describeJsonContent(body), ...multipartContent },
+      },
     },
     responses,
   };

@@ -1,3 +1,4 @@
+import type { DescriptionReader } from '../features/ai/descriptionReader.js';
 import type { SeismicCategory } from '../features/seismic/schemas.js';
 
 export interface GoogleIdentity {
@@ -72,4 +73,6 @@ export interface Providers {
   receiptVerifier: ReceiptVerifier | null;
   weatherProvider: WeatherProvider;
   seismicProvider: SeismicProvider;
+  /** Null without an API key. */
+  descriptionReader: DescriptionReader | null;
 }

@@ -6,7 +6,7 @@ const SERVER_DIRECTORY = fileURLToPath(new URL('../../../..', import.meta.url));
 
 export interface ServerProcess {
   url: string;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 /** Runs `entryPath` on a free loopback port, and resolves when it prints its URL. */
@@ -31,8 +31,8 @@ export async function startServerProcess(
   });
   return {
     url,
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exit;
     },
   };
