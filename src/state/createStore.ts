@@ -9,6 +9,9 @@ import {
 import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
 import { createApiClient } from '../utils/api/createApiClient';
 import type { Services } from '../utils/platform/services';
+import { recordingFilesMiddleware, removeOrphanDescriptions } from './describe/describeCleanup';
+import { describeSlice } from './describe/describeSlice';
+import { readStatusSlice } from './describe/readStatusSlice';
 import { editorSlice } from './editor/editorSlice';
 import { forecastSlice } from './forecast/forecastSlice';
 import { forecastStatusSlice } from './forecast/forecastStatusSlice';
@@ -105,6 +108,7 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
     reducer: combineReducers({
       jobs: persistSlice('jobs', jobsSlice.reducer),
       editor: persistSlice('editor', editorSlice.reducer),
+      describe: persistSlice('describe', describeSlice.reducer),
       settings: persistSlice('settings', settingsSlice.reducer),
       priceBook: persistSlice('priceBook', priceBookSlice.reducer),
       titleBlock: persistSlice('titleBlock', titleBlockSlice.reducer),
@@ -115,6 +119,7 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
       savedJobs: savedJobsSlice.reducer,
       syncStatus: syncStatusSlice.reducer,
       forecastStatus: forecastStatusSlice.reducer,
+      readStatus: readStatusSlice.reducer,
       undo: undoSlice.reducer,
       persistence: persistenceSlice.reducer,
     }),
@@ -125,9 +130,16 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
         // Both checks walk the whole state on every key in a debug build. Immer freezes the state.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(saveEditsMiddleware, wipeMiddleware, logoFilesMiddleware, writeMiddleware),
+      }).concat(
+        saveEditsMiddleware,
+        wipeMiddleware,
+        logoFilesMiddleware,
+        recordingFilesMiddleware,
+        writeMiddleware,
+      ),
   });
   const persistor = persistStore(store);
   void store.dispatch(removeObsoleteLogoFiles());
+  store.dispatch(removeOrphanDescriptions());
   return store;
 }

@@ -2,6 +2,8 @@ import type { Middleware, ThunkAction, ThunkDispatch, UnknownAction } from '@red
 import type { Billing } from '../utils/api/billing';
 import type { ApiClient } from '../utils/api/createApiClient';
 import type { Services } from '../utils/platform/services';
+import type { DescribeState } from './describe/describeState';
+import type { ReadStatusState } from './describe/readStatusSlice';
 import type { EditorState } from './editor/editorState';
 import type { ForecastState, ForecastStatusState } from './forecast/forecastState';
 import type { JobsState } from './jobs/jobsState';
@@ -18,6 +20,7 @@ import type { UndoState } from './undo/undoEntry';
 export interface PersistedSlices {
   jobs: JobsState;
   editor: EditorState;
+  describe: DescribeState;
   settings: SettingsState;
   priceBook: PriceBookState;
   titleBlock: TitleBlockState;
@@ -33,6 +36,7 @@ export type StoredSlices = Partial<PersistedSlices>;
 export interface RootState extends PersistedSlices {
   syncStatus: SyncStatusState;
   forecastStatus: ForecastStatusState;
+  readStatus: ReadStatusState;
   undo: UndoState;
   persistence: PersistenceState;
 }

@@ -38,6 +38,7 @@ export interface HttpFake {
   holdRequest(route: string, stage?: 'beforeCommit' | 'afterCommit'): HeldRequest;
   createSession(email: string): Session;
   setAccountState(email: string, state: AccountState): void;
+  setAiReadsUsed(email: string, aiReadsUsed: number): void;
   revokeSessions(): void;
   deleteAccount(email: string): void;
   listSavedJobs(email: string): SavedJob[];
@@ -62,13 +63,18 @@ function removeFirst<Item extends { route: string }>(items: Item[], route: strin
   return index === -1 ? null : (items.splice(index, 1)[0] ?? null);
 }
 
+function parseBody(data: unknown): object {
+  if (data instanceof FormData)
+    return Object.fromEntries(data as unknown as Iterable<[string, unknown]>);
+  return typeof data === 'string' ? (JSON.parse(data) as object) : {};
+}
+
 function parseRequest(config: InternalAxiosRequestConfig): FakeRequest {
   const id = /^\/jobs\/(.+)$/.exec(config.url ?? '')?.[1];
-  const body = typeof config.data === 'string' ? (JSON.parse(config.data) as object) : {};
   return {
     route: `${config.method?.toUpperCase()} ${id ? '/jobs/{id}' : config.url}`,
     token: /^Bearer (.+)$/.exec(String(config.headers.Authorization))?.[1] ?? null,
-    parameters: { ...(id && { id }), ...(config.params as object), ...body },
+    parameters: { ...(id && { id }), ...(config.params as object), ...parseBody(config.data) },
   };
 }
 
@@ -128,6 +134,9 @@ export function createHttpFake(clock: Clock): HttpFake {
     createSession: (email) => backend.createSession(backend.findOrCreateUser(email)),
     setAccountState(email, state) {
       backend.setAccountState(backend.findOrCreateUser(email), state);
+    },
+    setAiReadsUsed(email, aiReadsUsed) {
+      backend.findOrCreateUser(email).aiReadsUsed = aiReadsUsed;
     },
     revokeSessions: () => backend.sessionsByToken.clear(),
     deleteAccount(email) {

@@ -31,6 +31,8 @@ export interface FakeUser {
   jobRecords: Map<string, FakeJobRecord>;
   revisionsByMutationId: Map<string, number>;
   company: FakeCompany;
+  aiReadsUsed: number;
+  readRequestIds: Set<string>;
 }
 
 function encodeTokenPart(value: object): string {
@@ -59,6 +61,8 @@ export class FakeBackend {
       jobRecords: new Map(),
       revisionsByMutationId: new Map(),
       company: new FakeCompany(),
+      aiReadsUsed: 0,
+      readRequestIds: new Set(),
     };
     this.users.push(user);
     return user;
@@ -73,7 +77,7 @@ export class FakeBackend {
     return this.getAccount(user);
   }
 
-  getAccount({ id, email, tier, proUntilMs }: FakeUser): Account {
+  getAccount({ id, email, tier, proUntilMs, aiReadsUsed }: FakeUser): Account {
     const now = new Date(this.clock.getTimeMs());
     return {
       id,
@@ -81,7 +85,7 @@ export class FakeBackend {
       tier: proUntilMs !== null && proUntilMs > now.getTime() ? tier : 'free',
       proUntil: proUntilMs === null ? null : new Date(proUntilMs).toISOString(),
       trialUsed: this.trialEmails.has(email),
-      aiReadsUsed: 0,
+      aiReadsUsed,
       aiReadsResetAt: new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1)).toISOString(),
       serverTime: now.toISOString(),
     };

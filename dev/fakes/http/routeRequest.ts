@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { zJob } from '../../../src/utils/api/generated/zod.gen';
+import { createReadReply } from './aiRoutes';
 import type { FakeBackend, FakeUser } from './fakeBackend';
 import { createErrorReply, type FakeReply, NO_CONTENT } from './fakeReply';
 import { applyJobMutation, listJobChanges } from './jobRoutes';
@@ -19,6 +20,7 @@ const PAID_ROUTES = [
   'PUT /titleblock',
   'POST /media/logo',
   'DELETE /media/logo',
+  'POST /ai/read',
 ];
 const mutationSchema = z.object({ mutationId: z.string(), baseRevision: z.number() });
 
@@ -42,6 +44,8 @@ function routeUserRequest(backend: FakeBackend, user: FakeUser, request: FakeReq
     case 'POST /subscription/purchase':
       if (parameters.receipt !== 'dev:pro') return createErrorReply(422, 'invalid_receipt');
       return { status: 200, data: backend.setAccountState(user, 'pro') };
+    case 'POST /ai/read':
+      return createReadReply(backend, user, parameters);
     case 'GET /jobs':
       return listJobChanges(user, Number(parameters.cursor ?? 0));
     case 'PUT /jobs': {

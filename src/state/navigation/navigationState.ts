@@ -5,7 +5,7 @@ import { FORMAT_VERSION } from '../persistence/storageFormat';
 /** A route that a restart reopens. Other routes and other params are not stored. */
 export const restorableRouteSchema = z.union([
   z.object({
-    name: z.enum(['JobEditor', 'JobDetails', 'Results', 'CutList']),
+    name: z.enum(['JobEditor', 'JobDetails', 'Results', 'CutList', 'Describe', 'DescribeReview']),
     params: z.object({ jobId: z.string() }),
   }),
   z.object({

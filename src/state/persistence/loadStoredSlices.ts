@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../utils/platform/services';
+import { describeStateSchema } from '../describe/describeState';
 import { editorStateSchema } from '../editor/editorState';
 import { type ForecastState, forecastStateSchema } from '../forecast/forecastState';
 import { jobsStateSchema } from '../jobs/jobsState';
@@ -34,6 +35,7 @@ const storedSlicesSchema = z
   .object({
     jobs: jobsStateSchema,
     editor: editorStateSchema,
+    describe: describeStateSchema,
     settings: settingsStateSchema,
     priceBook: priceBookStateSchema,
     titleBlock: titleBlockStateSchema,

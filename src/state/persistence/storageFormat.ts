@@ -8,6 +8,7 @@ export const FORMAT_VERSION = 1;
 export const PERSISTED_SLICE_NAMES = [
   'jobs',
   'editor',
+  'describe',
   'settings',
   'priceBook',
   'titleBlock',

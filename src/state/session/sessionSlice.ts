@@ -8,6 +8,8 @@ interface AccountReply {
   deviceTimeMs?: number;
 }
 
+type ReadUsage = Pick<Account, 'aiReadsUsed' | 'aiReadsResetAt'> & { userId: string };
+
 const initialState: SessionState = {
   account: null,
   expiredUserId: null,
@@ -35,6 +37,9 @@ export const sessionSlice = createSlice({
       if (state.account?.id !== payload.account.id) return;
       if (Date.parse(payload.account.serverTime) < Date.parse(state.account.serverTime)) return;
       storeAccount(state, payload);
+    },
+    readUsageReceived(state, { payload: { userId, ...usage } }: PayloadAction<ReadUsage>) {
+      if (state.account?.id === userId) Object.assign(state.account, usage);
     },
     signedOut(state) {
       state.account = null;
@@ -65,6 +70,7 @@ export const sessionSlice = createSlice({
 export const {
   signedIn,
   accountReceived,
+  readUsageReceived,
   signedOut,
   sessionExpired,
   accountDeleted,

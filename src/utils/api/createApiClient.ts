@@ -4,6 +4,7 @@ import type { Coordinates } from '../weather/coordinates';
 import { ApiFailure } from './apiFailure';
 import type {
   Account,
+  AiRead,
   Forecast,
   Job,
   Logo,
@@ -15,9 +16,11 @@ import type {
   SaveTitleBlockData,
   Seismic,
   Session,
+  TextReadRequest,
 } from './generated/types.gen';
 import {
   zAccount,
+  zAiRead,
   zDeleteJobResponse,
   zForecast,
   zGetNearestPlaceResponse,
@@ -36,6 +39,12 @@ interface Mutation {
   mutationId: string;
   baseRevision: number;
 }
+
+/** A form has the fields `requestId` and `audio`. */
+export type ReadRequest = TextReadRequest | FormData;
+
+/** Allows for the upload of a full recording on a weak connection, plus the server's own deadline. */
+const AUDIO_READ_TIMEOUT_MS = 45_000;
 
 /** One method per operationId. Each resolves to a validated reply or throws `ApiFailure`. */
 export interface ApiClient {
@@ -62,6 +71,7 @@ export interface ApiClient {
   searchPlaces(request: { query: string }): Promise<PlaceList>;
   getNearestPlace(request: Coordinates): Promise<NearestPlace>;
   getSeismic(request: Coordinates): Promise<Seismic>;
+  readDescription(request: ReadRequest): Promise<AiRead>;
 }
 
 export function createApiClient(
@@ -70,7 +80,8 @@ export function createApiClient(
 ): ApiClient {
   async function addToken(config: AxiosRequestConfig): Promise<AxiosRequestConfig> {
     const token = await getToken();
-    return token === null ? config : { ...config, headers: { Authorization: `Bearer ${token}` } };
+    if (token === null) return config;
+    return { ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } };
   }
 
   async function requestBody<Body>(
@@ -128,5 +139,15 @@ export function createApiClient(
       requestBody(zGetNearestPlaceResponse, { method: 'GET', url: '/places/nearest', params }),
     getSeismic: (params) =>
       requestBody(zGetSeismicResponse, { method: 'GET', url: '/seismic', params }),
+    readDescription: (data) =>
+      requestUserBody(zAiRead, {
+        method: 'POST',
+        url: '/ai/read',
+        data,
+        ...(data instanceof FormData && {
+          headers: { 'Content-Type': 'multipart/form-data' },
+          timeout: AUDIO_READ_TIMEOUT_MS,
+        }),
+      }),
   };
 }

@@ -1,1 +1,76 @@
-export const describe = {} as const;
+export const describe = {
+  title: 'Describe job',
+  readsLeft_one: '{{count}} read left this month',
+  readsLeft_other: '{{count}} reads left this month',
+  disclosure: 'Your description goes to an AI service. You check the drafts before they are added.',
+  yourDescription: 'Your description',
+  recordingSummary: 'Recording, {{duration}}',
+  recorder: {
+    idle: { title: 'Say the job', hint: 'Sizes, thickness and bar, the way you’d tell the crew.' },
+    recording: { title: 'Recording', hint: 'Stops by itself just short of a minute.' },
+    recorded: { title: 'Recorded', hint: 'Saved on this phone until it is read.' },
+    maxDuration: 'of {{duration}}',
+    level: 'Microphone level',
+  },
+  text: {
+    label: 'Or type it',
+    placeholder: '30 by 20 driveway, 5 inches thick',
+    tooLong: 'That is {{length}} characters. Shorten it to {{maxLength}}.',
+    kept: 'Your typed text is kept. Delete the recording to use it.',
+  },
+  examples: {
+    title: 'Say something like',
+    quote: '“{{phrase}}”',
+    slab: '24 by 24 garage, 4 inches, number 4 bar at 18, 12 by 12 thickened edge',
+    foundation: '40 by 30 foundation, 8 inch wall, 4 feet tall, on a 16 by 8 footing',
+    steps: 'Front steps, 4 feet wide, 3 risers at 7 inches, 11 inch treads',
+    pier: 'Six 12 inch piers, 4 feet deep',
+  },
+  actions: {
+    start: 'Start recording',
+    record: 'Record',
+    stop: 'Stop recording',
+    read: 'Read it',
+    delete: 'Delete',
+    deleteRecording: 'Delete recording',
+  },
+  deleteRecording: {
+    title: 'Delete this recording?',
+    message: 'You can record again or type the job.',
+    cancel: 'Keep it',
+  },
+  reading: {
+    title: 'Reading your description',
+    message: 'This takes a few seconds.',
+  },
+  microphone: {
+    denied: 'The microphone is off for Quarteryard. Turn it on in Settings, or type the job.',
+    failed: 'Nothing was recorded. End any call and try again, or type the job.',
+    openSettings: 'Open settings',
+  },
+  failures: {
+    offline: 'No signal. Your description stays on this phone until you can send it.',
+    timeout: 'That took too long. Your description is kept, and Retry never counts twice.',
+    nothingUnderstood:
+      'No slab, foundation, steps or piers found in that. Say what it is and its size. This read was not counted.',
+    tooManyFailures: 'Too many reads failed in a row. Your description is kept. Try again later.',
+    inProgress: 'Still reading your last try. Retry in a few seconds.',
+    inputRejected: 'That description can’t be read. Record or type it again.',
+    notPaid: 'Describing a job needs a subscription. Your description is kept.',
+    unavailable: 'The AI service is not answering. Your description is kept. Try again soon.',
+  },
+  limit: {
+    title: 'Monthly limit reached',
+    used: 'of {{limit}} reads used',
+    resets: 'Resets {{date}}',
+    hint: 'You can still add any element by hand.',
+    kept: 'Kept for later',
+    action: 'Back to the job',
+  },
+  pending: {
+    title_one: '{{count}} draft to check',
+    title_other: '{{count}} drafts to check',
+    message: 'Add or discard what was read before you describe more.',
+    action: 'Review drafts',
+  },
+} as const;
