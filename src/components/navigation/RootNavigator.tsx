@@ -10,6 +10,8 @@ import { useTheme } from 'styled-components/native';
 import { useAppStore } from '../../state/hooks';
 import { selectRestorableRoutes, stackChanged } from '../../state/navigation/navigationSlice';
 import { CutListScreen } from '../screens/cutList/CutListScreen';
+import { DescribeScreen } from '../screens/describe/DescribeScreen';
+import { DescribeReviewScreen } from '../screens/describeReview/DescribeReviewScreen';
 import { ElementEditorScreen } from '../screens/elementEditor/ElementEditorScreen';
 import { JobDetailsScreen } from '../screens/jobDetails/JobDetailsScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
@@ -64,6 +66,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Location" component={LocationScreen} />
         <Stack.Screen name="Weather" component={WeatherScreen} />
         <Stack.Screen name="ElementEditor" component={ElementEditorScreen} />
+        <Stack.Screen name="Describe" component={DescribeScreen} />
+        <Stack.Screen name="DescribeReview" component={DescribeReviewScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="CutList" component={CutListScreen} />
         <Stack.Screen name="Pour" component={PourScreen} />

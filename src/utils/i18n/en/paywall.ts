@@ -35,7 +35,7 @@ export const paywall = {
       headline: 'Just say the job',
       pitch: 'Talk or type. Check the drafts and add them.',
       title: 'Describe a job by voice or text',
-      description: 'AI drafts slabs, foundations, steps and piers. 70 reads a month.',
+      description: 'AI drafts the elements. 70 reads a month.',
     },
     forecast: {
       headline: 'Pick the right day',
