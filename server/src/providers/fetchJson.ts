@@ -14,7 +14,8 @@ export async function fetchJson({ url, query, headers, timeoutMs }: JsonRequest)
   const response = await fetch(`${url}?${new URLSearchParams(query).toString()}`, {
     headers,
     // A redirect would forward an API key header to another host.
-    redirect: 'error',
+    // With 'error', Node 20 loses the abort signal while it reads the body. A 3xx is not ok either.
+    redirect: 'manual',
     signal: AbortSignal.timeout(timeoutMs),
   });
   if (!response.ok) {
