@@ -1,13 +1,32 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ElementDraft } from '../../utils/job/forms/elementDraft';
+import type { ReviewDraft } from '../../utils/job/spoken/reviewDraft';
 import { selectJob } from '../jobs/jobSelectors';
 import type { RootState } from '../rootState';
 import type { InvalidJobInputs } from './editorState';
 
 const NO_INVALID_INPUTS: InvalidJobInputs = {};
 
+export function selectReviewDrafts(state: RootState, jobId: string): ReviewDraft[] | undefined {
+  return state.editor.reviewDraftsByJobId[jobId];
+}
+
+function selectReviewDraft(state: RootState, elementId: string): ReviewDraft | undefined {
+  return Object.values(state.editor.reviewDraftsByJobId)
+    .flat()
+    .find(({ draft }) => draft.id === elementId);
+}
+
+export function selectIsUnderReview(state: RootState, elementId: string): boolean {
+  return selectReviewDraft(state, elementId) !== undefined;
+}
+
+/** The draft that the editor opens for `elementId`, whether or not it is under review. */
 export function selectElementDraft(state: RootState, elementId: string): ElementDraft | undefined {
-  return state.editor.elementDrafts.find(({ id }) => id === elementId);
+  return (
+    selectReviewDraft(state, elementId)?.draft ??
+    state.editor.elementDrafts.find(({ id }) => id === elementId)
+  );
 }
 
 /** Edited drafts: of new elements, and of elements that are in the job. */

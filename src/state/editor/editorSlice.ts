@@ -1,6 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ElementDraft } from '../../utils/job/forms/elementDraft';
 import type { FieldInput } from '../../utils/job/forms/fieldInput';
+import type { ReviewDraft } from '../../utils/job/spoken/reviewDraft';
+import { descriptionRemoved, readDismissed, readSucceeded } from '../describe/describeSlice';
 import {
   draftJobReplaced,
   elementCommitted,
@@ -18,6 +20,7 @@ import type { EditorState } from './editorState';
 const initialState: EditorState = {
   formatVersion: FORMAT_VERSION,
   elementDrafts: [],
+  reviewDraftsByJobId: {},
   invalidInputsByJobId: {},
 };
 
@@ -25,6 +28,14 @@ function upsertDraft(state: EditorState, draft: ElementDraft): void {
   const index = state.elementDrafts.findIndex(({ id }) => id === draft.id);
   if (index === -1) state.elementDrafts.push(draft);
   else state.elementDrafts[index] = draft;
+}
+
+function findReviewDraft(
+  state: EditorState,
+  jobId: string,
+  elementId: string,
+): ReviewDraft | undefined {
+  return state.reviewDraftsByJobId[jobId]?.find(({ draft }) => draft.id === elementId);
 }
 
 function removeDraft(state: EditorState, elementId: string): void {
@@ -51,7 +62,22 @@ export const editorSlice = createSlice({
   initialState,
   reducers: {
     elementDraftChanged(state, { payload }: PayloadAction<ElementDraft>) {
-      upsertDraft(state, payload);
+      const reviewDraft = findReviewDraft(state, payload.jobId, payload.id);
+      if (reviewDraft) reviewDraft.draft = payload;
+      else upsertDraft(state, payload);
+    },
+    reviewStarted(
+      state,
+      { payload }: PayloadAction<{ jobId: string; reviewDrafts: ReviewDraft[] }>,
+    ) {
+      state.reviewDraftsByJobId[payload.jobId] = payload.reviewDrafts;
+    },
+    reviewSelectionChanged(
+      state,
+      { payload }: PayloadAction<{ jobId: string; elementId: string; isSelected: boolean }>,
+    ) {
+      const reviewDraft = findReviewDraft(state, payload.jobId, payload.elementId);
+      if (reviewDraft) reviewDraft.isSelected = payload.isSelected;
     },
     elementDraftDiscarded(state, { payload: elementId }: PayloadAction<string>) {
       removeDraft(state, elementId);
@@ -83,9 +109,13 @@ export const editorSlice = createSlice({
         removeJobInputs(state, (jobId) => jobId === payload.snapshot.job.id),
       )
       .addCase(jobRestored, (state, { payload }) => restoreJobInputs(state, payload.snapshot))
-      .addCase(phoneWiped, (state, { payload }) =>
-        removeJobInputs(state, (jobId) => !payload.keptJobIds.includes(jobId)),
-      )
+      .addCase(phoneWiped, (state, { payload }) => {
+        const isWiped = (jobId: string): boolean => !payload.keptJobIds.includes(jobId);
+        removeJobInputs(state, isWiped);
+        for (const jobId of Object.keys(state.reviewDraftsByJobId).filter(isWiped)) {
+          delete state.reviewDraftsByJobId[jobId];
+        }
+      })
       .addCase(elementCommitted, (state, { payload }) => removeDraft(state, payload.element.id))
       .addCase(elementDeleted, (state, { payload }) => removeDraft(state, payload.element.id))
       .addCase(elementRestored, (state, { payload }) => {
@@ -102,9 +132,21 @@ export const editorSlice = createSlice({
       .addCase(elementRenamed, (state, { payload }) => {
         const draft = state.elementDrafts.find(({ id }) => id === payload.elementId);
         if (draft) draft.name = payload.name;
-      });
+      })
+      .addMatcher(
+        isAnyOf(readSucceeded, readDismissed, descriptionRemoved),
+        (state, { payload }) => {
+          delete state.reviewDraftsByJobId[payload.jobId];
+        },
+      );
   },
 });
 
-export const { elementDraftChanged, elementDraftDiscarded, jobInputRejected, jobInputAccepted } =
-  editorSlice.actions;
+export const {
+  elementDraftChanged,
+  elementDraftDiscarded,
+  reviewStarted,
+  reviewSelectionChanged,
+  jobInputRejected,
+  jobInputAccepted,
+} = editorSlice.actions;

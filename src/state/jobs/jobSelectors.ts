@@ -69,7 +69,8 @@ export function selectDraftJobWithContent(state: RootState): Job | undefined {
   const hasElementDrafts = state.editor.elementDrafts.some(
     ({ jobId, isEdited }) => jobId === draft.id && isEdited,
   );
-  return isDraftEdited || hasElementDrafts ? draft : undefined;
+  const hasDescription = draft.id in state.describe.byJobId;
+  return isDraftEdited || hasElementDrafts || hasDescription ? draft : undefined;
 }
 
 /** The waste, truck size and mix of the last job, or the defaults before the first one. */

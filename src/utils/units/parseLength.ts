@@ -11,7 +11,7 @@ type TermUnit = LengthUnit | 'cm';
 /** Longer text is refused before any pattern runs. */
 export const MAX_LENGTH_TEXT_LENGTH = 100;
 
-const NM_PER_UNIT: Record<TermUnit, number> = {
+export const NM_PER_UNIT: Record<TermUnit, number> = {
   ft: NM_PER_FOOT,
   in: NM_PER_INCH,
   m: NM_PER_METER,

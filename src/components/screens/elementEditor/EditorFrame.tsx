@@ -1,5 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectIsUnderReview } from '../../../state/editor/editorSelectors';
+import { useAppSelector } from '../../../state/hooks';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
 import { upsertElement } from '../../../utils/job/upsertElement';
@@ -55,6 +57,13 @@ export function EditorFrame({
   const { fields, focusedPath } = keypadForm;
   const isKeypadOpen = focusedPath !== null && focusedPath in fields;
   const hasPourChoice = job.elements.some(({ id }) => id !== draft.id);
+
+  // The review has already named the errors, so the editor opens on the first of them.
+  const isUnderReview = useAppSelector((state) => selectIsUnderReview(state, draft.id));
+  const revealErrors = useEffectEvent(keypadForm.revealErrors);
+  useEffect(() => {
+    if (isUnderReview) revealErrors();
+  }, [isUnderReview]);
 
   function commitElement(): void {
     if (!element) {

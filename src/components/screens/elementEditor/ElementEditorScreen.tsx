@@ -1,23 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { selectElementDraft } from '../../../state/editor/editorSelectors';
+import { selectElementDraft, selectIsUnderReview } from '../../../state/editor/editorSelectors';
 import { elementDraftChanged, elementDraftDiscarded } from '../../../state/editor/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectJob } from '../../../state/jobs/jobSelectors';
 import { elementCommitted } from '../../../state/jobs/jobsSlice';
 import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useLastDefined } from '../../shared/useLastDefined';
 import { FoundationEditor } from '../foundationEditor/FoundationEditor';
 import { PierEditor } from '../pierEditor/PierEditor';
 import { SlabEditor } from '../slabEditor/SlabEditor';
 import { StepsEditor } from '../stepsEditor/StepsEditor';
 import type { EditorActions } from './editorProps';
-
-/** Returns the last defined `value`, so that the editor stays drawn while it slides away. */
-function useLastDefined<Value>(value: Value | undefined): Value | undefined {
-  const [lastValue, setLastValue] = useState(value);
-  if (value !== undefined && value !== lastValue) setLastValue(value);
-  return value ?? lastValue;
-}
 
 export function ElementEditorScreen({
   navigation,
@@ -27,6 +21,7 @@ export function ElementEditorScreen({
   const dispatch = useAppDispatch();
   const draft = useLastDefined(useAppSelector((state) => selectElementDraft(state, elementId)));
   const job = useAppSelector((state) => draft && selectJob(state, draft.jobId));
+  const isUnderReview = useAppSelector((state) => selectIsUnderReview(state, elementId));
   const [removal, setRemoval] = useState<{ previous: ElementDraft; entryName: string } | null>(
     null,
   );
@@ -59,7 +54,7 @@ export function ElementEditorScreen({
     onCommit: (element) => {
       // A second tap can arrive while the screen slides away.
       if (!navigation.isFocused()) return;
-      dispatch(elementCommitted({ jobId: job.id, element }));
+      if (!isUnderReview) dispatch(elementCommitted({ jobId: job.id, element }));
       if (isShortcut) navigation.replace('Results', { jobId: job.id });
       else navigation.goBack();
     },

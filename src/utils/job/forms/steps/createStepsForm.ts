@@ -4,8 +4,8 @@ import { DEFAULT_FLIGHT } from '../../defaults';
 import { getNominalSizeIn } from '../fieldInput';
 import type { FlightForm, StepsForm } from './stepsForm';
 
-export function createEmptyStepsForm(unitSystem: UnitSystem): StepsForm {
-  const flight: FlightForm = {
+export function createEmptyFlightForm(unitSystem: UnitSystem): FlightForm {
+  return {
     widthFt: null,
     riserCount: null,
     riserHeightIn: getNominalSizeIn(DEFAULT_FLIGHT.riserHeightIn, unitSystem),
@@ -14,7 +14,10 @@ export function createEmptyStepsForm(unitSystem: UnitSystem): StepsForm {
     baseThicknessIn: getNominalSizeIn(DEFAULT_FLIGHT.baseThicknessIn, unitSystem),
     supportType: DEFAULT_FLIGHT.supportType,
   };
-  return { flights: [flight] };
+}
+
+export function createEmptyStepsForm(unitSystem: UnitSystem): StepsForm {
+  return { flights: [createEmptyFlightForm(unitSystem)] };
 }
 
 export function createStepsForm({ flights }: StepsParams): StepsForm {
