@@ -13,7 +13,7 @@ import {
 import { expect, getApiUrl, test } from './support/test';
 
 function getReviewHeading(page: Page) {
-  return page.getByRole('heading', { name: 'Review drafts' });
+  return page.getByRole('heading', { name: 'Review', exact: true });
 }
 
 test.beforeEach(({ page }) => openDescribeScreen(page));

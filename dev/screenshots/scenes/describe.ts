@@ -72,7 +72,7 @@ export async function showLimitReached(page: Page): Promise<void> {
 export async function showPendingRead(page: Page): Promise<void> {
   await openDescribeScreen(page);
   await readText(page);
-  await page.getByRole('heading', { name: 'Review drafts' }).waitFor();
+  await page.getByRole('heading', { name: 'Review', exact: true }).waitFor();
   await tapButton(page, 'Back');
   await tapButton(page, 'Describe job');
 }

@@ -54,12 +54,13 @@ test('keeps the recording when the app enters the background', async () => {
   expect(getStoredDurationMs()).toBe(3000);
 });
 
-test('stops a recording that starts after unmount', async () => {
-  const { result, unmount, getStoredDurationMs } = renderRecorder();
+test('discards a recording that starts after unmount', async () => {
+  const { result, unmount, services } = renderRecorder();
+  const removeRecording = jest.spyOn(services.audioRecorder, 'removeRecording');
   const start = result.current.startRecording();
   unmount();
   await start;
-  expect(getStoredDurationMs()).toBe(0);
+  expect(removeRecording).toHaveBeenCalledTimes(1);
 });
 
 test('fails when no audio was captured', async () => {

@@ -45,7 +45,7 @@ export function LimitView({
             <Text variant="hero" color="canvasLine" style={{ flexShrink: 0 }}>
               {MONTHLY_READ_LIMIT}
             </Text>
-            <Text variant="number" color="canvasMuted">
+            <Text variant="title" color="canvasMuted">
               {t('describe.limit.used', { limit: MONTHLY_READ_LIMIT })}
             </Text>
           </Row>

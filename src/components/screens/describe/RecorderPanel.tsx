@@ -38,10 +38,16 @@ export function RecorderPanel({ recorder, recording }: RecorderPanelProps): Reac
         </Text>
       </Row>
       <Row gap={10} align="baseline">
-        <Text role="timer" variant="hero" color="canvasLine" maxFontSizeMultiplier={1.3}>
+        <Text
+          role="timer"
+          variant="hero"
+          color="canvasLine"
+          maxFontSizeMultiplier={1.3}
+          style={{ flexShrink: 0 }}
+        >
           {formatDuration(durationMs)}
         </Text>
-        <Text variant="number" color="canvasMuted">
+        <Text variant="title" color="canvasMuted">
           {t('describe.recorder.maxDuration', {
             duration: formatDuration(MAX_RECORDING_DURATION_MS),
           })}

@@ -48,10 +48,14 @@ export function useRecorder(jobId: string): Recorder {
     if (phaseRef.current !== 'idle') return;
     phaseRef.current = 'starting';
     const result = await audioRecorder.startRecording(handleProgress);
+    // The screen can close while the permission prompt is open.
+    if (!isMountedRef.current && result.status === 'started') {
+      const recording = await audioRecorder.stopRecording();
+      if (recording) await audioRecorder.removeRecording(recording);
+      return;
+    }
     phaseRef.current = result.status === 'started' ? 'recording' : 'idle';
     setStatus(result.status === 'started' ? 'recording' : result.status);
-    // The screen can close while the permission prompt is open.
-    if (!isMountedRef.current) await stopRecording();
   }
 
   useEffect(() => {

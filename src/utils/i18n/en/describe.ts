@@ -2,7 +2,7 @@ export const describe = {
   title: 'Describe job',
   readsLeft_one: '{{count}} read left this month',
   readsLeft_other: '{{count}} reads left this month',
-  disclosure: 'Your description goes to an AI service. You check the drafts before they are added.',
+  disclosure: 'Your description goes to an AI service.',
   yourDescription: 'Your description',
   recordingSummary: 'Recording, {{duration}}',
   recorder: {
@@ -14,7 +14,7 @@ export const describe = {
   },
   text: {
     label: 'Or type it',
-    placeholder: '30 by 20 driveway, 5 inches thick',
+    placeholder: 'What are you pouring?',
     tooLong: 'That is {{length}} characters. Shorten it to {{maxLength}}.',
     kept: 'Your typed text is kept. Delete the recording to use it.',
   },
@@ -53,7 +53,7 @@ export const describe = {
     timeout: 'That took too long. Your description is kept, and Retry never counts twice.',
     nothingUnderstood:
       'No slab, foundation, steps or piers found in that. Say what it is and its size. This read was not counted.',
-    tooManyFailures: 'Too many reads failed in a row. Your description is kept. Try again later.',
+    tooManyFailures: 'Too many reads have failed. Your description is kept. Try again later.',
     inProgress: 'Still reading your last try. Retry in a few seconds.',
     inputRejected: 'That description can’t be read. Record or type it again.',
     notPaid: 'Describing a job needs a subscription. Your description is kept.',
