@@ -17,7 +17,7 @@ export const describeReview = {
   addNone: 'Add to job',
   total: '{{volume}} exact, before waste',
   noneSelected: 'Check the drafts you want to add.',
-  fixOrUncheck: 'Fix {{name}}, or uncheck it to leave it out.',
+  fixOrUncheck: 'Fix {{name}}, or uncheck it.',
   limits: {
     tooManyElements: 'A job holds up to {{limit}} elements. Uncheck some drafts.',
     tooManyBars: 'A job holds up to {{limit}} bars. Space them wider, or uncheck a draft.',
@@ -33,6 +33,8 @@ export const describeReview = {
   labels: {
     barSpacing: 'Bar spacing',
     edgeDepth: 'Edge depth',
+    horizontalBarCount: 'Horizontals',
+    uprightSpacing: 'Uprights at',
     support: 'Poured',
     flightField: '{{field}}, flight {{number}}',
     wall: 'Wall {{number}}',
