@@ -1,6 +1,7 @@
 import { budget } from './en/budget';
 import { common } from './en/common';
 import { crash } from './en/crash';
+import { credits } from './en/credits';
 import { cutList } from './en/cutList';
 import { describe } from './en/describe';
 import { describeReview } from './en/describeReview';
@@ -39,6 +40,7 @@ export const englishStrings = {
   budget,
   common,
   crash,
+  credits,
   cutList,
   describe,
   describeReview,
