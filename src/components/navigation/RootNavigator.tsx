@@ -9,6 +9,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useAppStore } from '../../state/hooks';
 import { selectRestorableRoutes, stackChanged } from '../../state/navigation/navigationSlice';
+import { CreditsScreen } from '../screens/credits/CreditsScreen';
 import { CutListScreen } from '../screens/cutList/CutListScreen';
 import { DescribeScreen } from '../screens/describe/DescribeScreen';
 import { DescribeReviewScreen } from '../screens/describeReview/DescribeReviewScreen';
@@ -72,6 +73,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CutList" component={CutListScreen} />
         <Stack.Screen name="Pour" component={PourScreen} />
         <Stack.Screen name="TitleBlock" component={TitleBlockScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="PlanSheet" component={PlanSheetScreen} />
         <Stack.Screen name="LastTruck" component={LastTruckScreen} />
         <Stack.Screen

@@ -34,6 +34,7 @@ export type RootStackParamList = {
   CutList: { jobId: string; barSize?: BarSize };
   PlanSheet: { jobId: string };
   TitleBlock: undefined;
+  Credits: undefined;
   LastTruck: undefined;
   SignIn: undefined;
   Paywall: { feature: PaidFeature };

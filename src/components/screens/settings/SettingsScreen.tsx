@@ -22,6 +22,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { AccountSection } from './AccountSection';
+import { CreditsRow } from './CreditsRow';
 import { PlanCard } from './PlanCard';
 import { TitleBlockRow } from './TitleBlockRow';
 
@@ -79,6 +80,7 @@ export function SettingsScreen(): ReactElement {
           <SectionTitle>{t('settings.planSheets')}</SectionTitle>
           <TitleBlockRow />
           <SectionTitle>{t('settings.about')}</SectionTitle>
+          <CreditsRow />
           <Banner message={t('settings.disclaimer')} />
         </KeypadFormLayout>
       </SafeAreaInsetsContext>
