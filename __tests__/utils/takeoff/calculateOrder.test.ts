@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Job, PourDetails } from '../../../src/utils/api/generated/types.gen';
 import { calculateOrder } from '../../../src/utils/takeoff/calculateOrder';
 import { hasShortLoad } from '../../../src/utils/takeoff/order/loads';
-import type { PourOrder } from '../../../src/utils/takeoff/takeoff';
+import type { PourOrder } from '../../../src/utils/takeoff/order/order';
 import { createFoundation, createJobWith, createRectangleSlab } from '../../fixtures/elements';
 
 const POUR_DETAILS: PourDetails = {

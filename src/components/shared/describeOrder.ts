@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../utils/i18n/createFormatter';
 import { QUARTERS_PER_YARD } from '../../utils/takeoff/order/loads';
-import type { PourOrder } from '../../utils/takeoff/takeoff';
+import type { PourOrder } from '../../utils/takeoff/order/order';
 
 /** "7.41 exact + 5% waste = 7.78, rounded up". */
 export function describeOrder(pour: PourOrder, formatter: Formatter, t: TFunction): string {

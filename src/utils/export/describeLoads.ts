@@ -1,4 +1,4 @@
-import type { LoadGroup } from '../takeoff/takeoff';
+import type { LoadGroup } from '../takeoff/order/order';
 import type { TextContext } from './exportContext';
 
 /** Returns "3 × 10.00 yd³ + 4.25 yd³". */

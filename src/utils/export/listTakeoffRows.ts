@@ -1,6 +1,7 @@
 import type { Quantity } from '../i18n/createFormatter';
 import { STICK_LENGTH_FT } from '../takeoff/rebar/cutList';
-import type { RebarTakeoff, Takeoff } from '../takeoff/takeoff';
+import type { RebarTakeoff } from '../takeoff/rebar/rebar';
+import type { Takeoff } from '../takeoff/takeoff';
 import { formatTotal } from '../takeoff/working/formatWorking';
 import { listMaterialFigures } from '../takeoff/working/listMaterialFigures';
 import type { Figure } from '../takeoff/working/working';

@@ -14,7 +14,7 @@ import {
 import { calculatePierVolume } from './pier/pierVolume';
 import { calculateSlabVolume } from './slab/slabVolume';
 import { calculateStepsVolume } from './steps/stepsVolume';
-import type { ElementOrder, Order, PourOrder } from './takeoff';
+import type { ElementOrder, Order, PourOrder } from './order/order';
 
 interface ElementConcrete {
   element: JobElement;

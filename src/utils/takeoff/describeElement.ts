@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Flight, JobElement } from '../api/generated/types.gen';
 import { getContourBounds } from '../geometry/bounds';
 import type { Formatter } from '../i18n/createFormatter';
-import type { ElementOrder } from './takeoff';
+import type { ElementOrder } from './order/order';
 
 function describeFlights(flights: Flight[], t: TFunction): string {
   const riserCount = flights.reduce((sum, flight) => sum + flight.riserCount, 0);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { STICK_LENGTH_FT, sumOffcutsFt } from '../../../utils/takeoff/rebar/cutList';
-import type { RebarTakeoff } from '../../../utils/takeoff/takeoff';
+import type { RebarTakeoff } from '../../../utils/takeoff/rebar/rebar';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
 import { Column, Row } from '../../ui/Stack';

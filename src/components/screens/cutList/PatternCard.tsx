@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BarSize } from '../../../utils/api/generated/types.gen';
 import { STICK_LENGTH_FT } from '../../../utils/takeoff/rebar/cutList';
-import type { CuttingPattern } from '../../../utils/takeoff/takeoff';
+import type { CuttingPattern } from '../../../utils/takeoff/rebar/rebar';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { STICK_LENGTH_FT } from '../../../utils/takeoff/rebar/cutList';
-import type { CuttingPattern } from '../../../utils/takeoff/takeoff';
+import type { CuttingPattern } from '../../../utils/takeoff/rebar/rebar';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';

@@ -7,7 +7,7 @@ import type { Formatter } from '../../../utils/i18n/createFormatter';
 import { getPourName } from '../../../utils/job/pours';
 import { upsertElement } from '../../../utils/job/upsertElement';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
-import type { Order } from '../../../utils/takeoff/takeoff';
+import type { Order } from '../../../utils/takeoff/order/order';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
 import { Column, Row } from '../../ui/Stack';

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectIsJobEditable } from '../../../state/jobs/jobSelectors';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
-import type { Order } from '../../../utils/takeoff/takeoff';
+import type { Order } from '../../../utils/takeoff/order/order';
 import { ElementThumbnail } from '../../drawing/ElementThumbnail';
 import { ROW_THUMBNAIL_SIZE, TakeoffRow } from '../../shared/TakeoffRow';
 import { UnfinishedThumbnail } from '../../shared/UnfinishedThumbnail';

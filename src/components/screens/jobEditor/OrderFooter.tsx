@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '../../../utils/takeoff/takeoff';
+import type { Order } from '../../../utils/takeoff/order/order';
 import { UnfinishedBadges } from '../../shared/UnfinishedBadges';
 import { Button } from '../../ui/Button';
 import { useFormatter } from '../../ui/FormatterContext';

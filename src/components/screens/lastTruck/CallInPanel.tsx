@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PourOrder } from '../../../utils/takeoff/takeoff';
+import type { PourOrder } from '../../../utils/takeoff/order/order';
 import { describeOrder } from '../../shared/describeOrder';
 import { CanvasPanel } from '../../ui/CanvasPanel';
 import { useFormatter } from '../../ui/FormatterContext';

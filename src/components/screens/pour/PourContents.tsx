@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumBy } from '../../../utils/takeoff/arithmetic';
-import type { ElementOrder } from '../../../utils/takeoff/takeoff';
+import type { ElementOrder } from '../../../utils/takeoff/order/order';
 import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { ListRow } from '../../ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PourOrder } from '../../../utils/takeoff/takeoff';
+import type { PourOrder } from '../../../utils/takeoff/order/order';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Row } from '../../ui/Stack';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Job } from '../../../utils/api/generated/types.gen';
-import type { Order } from '../../../utils/takeoff/takeoff';
+import type { Order } from '../../../utils/takeoff/order/order';
 import {
   explainElementConcrete,
   explainJobConcrete,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
-import type { LoadGroup } from '../../../utils/takeoff/takeoff';
+import type { LoadGroup } from '../../../utils/takeoff/order/order';
 import { Row } from '../../ui/Stack';
 
 const MAX_BAR_COUNT = 12;

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PourOrder } from '../../../utils/takeoff/takeoff';
+import type { PourOrder } from '../../../utils/takeoff/order/order';
 import { describeOrder } from '../../shared/describeOrder';
 import { CanvasDivider, CanvasPanel } from '../../ui/CanvasPanel';
 import { useFormatter } from '../../ui/FormatterContext';

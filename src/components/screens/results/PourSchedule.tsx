@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import { getPourName } from '../../../utils/job/pours';
-import type { Order } from '../../../utils/takeoff/takeoff';
+import type { Order } from '../../../utils/takeoff/order/order';
 import { explainJobConcrete } from '../../../utils/takeoff/working/explainConcrete';
 import { CanvasDivider, CanvasPanel } from '../../ui/CanvasPanel';
 import { useFormatter } from '../../ui/FormatterContext';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { hasShortLoad } from '../../../utils/takeoff/order/loads';
-import type { LoadGroup, PourOrder } from '../../../utils/takeoff/takeoff';
+import type { LoadGroup, PourOrder } from '../../../utils/takeoff/order/order';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';

@@ -1,7 +1,8 @@
 import type { Job } from '../../api/generated/types.gen';
 import type { Budget } from '../../budget/calculateBudget';
 import { getPourDetails, getPourName } from '../../job/pours';
-import type { CuttingPattern, Takeoff } from '../../takeoff/takeoff';
+import type { CuttingPattern } from '../../takeoff/rebar/rebar';
+import type { Takeoff } from '../../takeoff/takeoff';
 import { describeLoads } from '../describeLoads';
 import type { TextContext } from '../exportContext';
 import { listTakeoffRows } from '../listTakeoffRows';

@@ -1,6 +1,6 @@
 import type { PageItem } from '../../drawing/sheet/page';
 import { STICK_LENGTH_FT, sumOffcutsFt } from '../../takeoff/rebar/cutList';
-import type { CuttingPattern, RebarTakeoff } from '../../takeoff/takeoff';
+import type { CuttingPattern, RebarTakeoff } from '../../takeoff/rebar/rebar';
 import type { ExportContext } from '../exportContext';
 import {
   createBoxPath,

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import type { VolumeFormula } from '../takeoff';
+import type { VolumeFormula } from './order';
 
 export interface VolumeTerm {
   formula: VolumeFormula;

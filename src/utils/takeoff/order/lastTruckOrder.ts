@@ -1,7 +1,7 @@
 import { createJob } from '../../job/createJob';
 import { convertFeetToNm, convertInchesToNm } from '../../units/nanometers';
 import { multiplyIntegers, ZERO } from '../arithmetic';
-import type { PourOrder } from '../takeoff';
+import type { PourOrder } from './order';
 import { addWaste, calculatePourOrder } from './pourOrder';
 
 const POUR_NUMBER = 1;

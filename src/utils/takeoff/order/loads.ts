@@ -1,6 +1,6 @@
 import { convertFractionToNumber } from '../../units/convertFraction';
 import { convertDecimalToFraction, sumBy } from '../arithmetic';
-import type { LoadGroup } from '../takeoff';
+import type { LoadGroup } from './order';
 
 export const QUARTERS_PER_YARD = 4;
 

@@ -10,7 +10,7 @@ import {
   divideRoundingUp,
   sumFractions,
 } from '../arithmetic';
-import type { ConcreteQuantity, PourOrder } from '../takeoff';
+import type { ConcreteQuantity, PourOrder } from './order';
 import { countTrucks, QUARTERS_PER_YARD, splitIntoEvenLoads, splitIntoFullLoads } from './loads';
 
 /** A volume that one element adds to one pour. */

@@ -1,7 +1,7 @@
 import type { BarSize } from '../../api/generated/types.gen';
 import { NM_PER_INCH } from '../../units/nanometers';
 import { sumBy } from '../arithmetic';
-import type { BarRole } from '../takeoff';
+import type { BarRole } from './rebar';
 
 /** `barCount` equal bars. `lengthNm` is the length in place, before any lap is added. */
 export interface BarSet {

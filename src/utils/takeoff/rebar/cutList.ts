@@ -1,6 +1,6 @@
 import { convertFeetToNm, convertNmToFeet } from '../../units/nanometers';
 import { sumBy } from '../arithmetic';
-import type { CuttingPattern } from '../takeoff';
+import type { CuttingPattern } from './rebar';
 
 export const STICK_LENGTH_FT = 20;
 export const STICK_LENGTH_NM = convertFeetToNm(STICK_LENGTH_FT);

@@ -1,7 +1,7 @@
 import type { BarSize, Job } from '../../api/generated/types.gen';
 import { convertNmToFeet } from '../../units/nanometers';
 import { sumBy } from '../arithmetic';
-import type { BarGroup, RebarTakeoff } from '../takeoff';
+import type { BarGroup, RebarTakeoff } from './rebar';
 import { countBars, type BarSet } from './barSet';
 import { BAR_SIZES, BAR_WEIGHTS_LB_PER_FT } from './barSizes';
 import { packPieces, STICK_LENGTH_FT, STICK_LENGTH_NM } from './cutList';

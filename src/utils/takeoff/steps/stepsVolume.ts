@@ -10,7 +10,7 @@ import {
 import { multiplyIntegers, sumFractions, ZERO } from '../arithmetic';
 import { memoizeByReference } from '../memoizeByReference';
 import type { ElementVolume, VolumeTerm } from '../order/elementVolume';
-import type { FlightProfile } from '../takeoff';
+import type { FlightProfile } from '../order/order';
 
 function createProfile(flight: Flight): FlightProfile {
   const { riserCount, riserHeightIn, treadDepthIn, landingLengthFt, baseThicknessIn } = flight;

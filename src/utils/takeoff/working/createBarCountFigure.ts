@@ -1,4 +1,4 @@
-import type { BarGroup } from '../takeoff';
+import type { BarGroup } from '../rebar/rebar';
 import type { Figure, WorkingContext, WorkingLine } from './working';
 
 interface BarCountWorking {

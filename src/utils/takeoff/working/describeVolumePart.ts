@@ -1,4 +1,4 @@
-import type { FlightProfile, VolumePart } from '../takeoff';
+import type { FlightProfile, VolumePart } from '../order/order';
 import type { WorkingContext, WorkingLine } from './working';
 
 function describeProfile(profile: FlightProfile, { t, formatter }: WorkingContext): string {

@@ -5,7 +5,7 @@ import { sumBy } from '../arithmetic';
 import { groupBy } from '../groupBy';
 import { QUARTERS_PER_YARD } from '../order/loads';
 import { BAGS_PER_YARD, HALF_INCH_NM } from '../order/pourOrder';
-import type { ConcreteQuantity, ElementOrder, Order, PourOrder, VolumePart } from '../takeoff';
+import type { ConcreteQuantity, ElementOrder, Order, PourOrder, VolumePart } from '../order/order';
 import { describeVolumePart } from './describeVolumePart';
 import { formatRate } from './formatWorking';
 import type { RelatedFigure, Working, WorkingContext, WorkingLine } from './working';

@@ -1,5 +1,6 @@
 import { STICK_LENGTH_FT, sumOffcutsFt } from '../rebar/cutList';
-import type { BarGroup, ElementTakeoff, RebarTakeoff } from '../takeoff';
+import type { BarGroup, RebarTakeoff } from '../rebar/rebar';
+import type { ElementTakeoff } from '../takeoff';
 import { formatRate } from './formatWorking';
 import type { RelatedFigure, Working, WorkingContext, WorkingLine } from './working';
 

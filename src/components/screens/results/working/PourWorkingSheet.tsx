@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Job } from '../../../../utils/api/generated/types.gen';
-import type { Order, PourOrder } from '../../../../utils/takeoff/takeoff';
+import type { Order, PourOrder } from '../../../../utils/takeoff/order/order';
 import { explainPour } from '../../../../utils/takeoff/working/explainConcrete';
 import { useWorkingContext } from './useWorkingContext';
 import { WorkingSheet } from './WorkingSheet';
