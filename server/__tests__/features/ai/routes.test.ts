@@ -1,11 +1,15 @@
-import { readFileSync } from 'node:fs';
-import type { Agent, Test } from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createProviders } from '../../../src/providers/createProviders.js';
 import { signIn } from '../../support/signIn.js';
-import { postText, REQUEST_ID, setOutcome, setUpReadTest } from './support/readRequests.js';
+import {
+  postAudio,
+  postText,
+  REQUEST_ID,
+  setOutcome,
+  setUpReadTest,
+  SILENCE,
+} from './support/readRequests.js';
 
-const SILENCE = readFileSync(new URL('../../fixtures/silence.m4a', import.meta.url));
 const SAMPLE_RATE_HZ = 16_000;
 const MDHD_DURATION_OFFSET_BYTES = 20;
 
@@ -17,10 +21,6 @@ function createAudio(durationSeconds: number): Buffer {
     audio.indexOf('mdhd') + MDHD_DURATION_OFFSET_BYTES,
   );
   return audio;
-}
-
-function postAudio(client: Agent, audio: Buffer): Test {
-  return client.post('/ai/read').field('requestId', REQUEST_ID).attach('audio', audio, 'job.m4a');
 }
 
 describe('POST /ai/read', () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import type { Agent, Test } from 'supertest';
 import { vi } from 'vitest';
 import { FAKE_READS } from '../../../../dev/fakeReads.js';
@@ -8,6 +9,7 @@ import { createTestApp } from '../../../support/createTestApp.js';
 import { signIn } from '../../../support/signIn.js';
 
 export const REQUEST_ID = '00000000-0000-4000-8000-00000000000a';
+export const SILENCE = readFileSync(new URL('../../../fixtures/silence.m4a', import.meta.url));
 
 type ReadTest = Awaited<ReturnType<typeof createTestApp>> & { client: Agent };
 
@@ -21,6 +23,10 @@ export async function setUpReadTest(aiReadsUsed = 0): Promise<ReadTest> {
 
 export function postText(client: Agent, requestId: string = randomUUID(), text = 'Garage'): Test {
   return client.post('/ai/read').send({ requestId, text });
+}
+
+export function postAudio(client: Agent, audio: Buffer): Test {
+  return client.post('/ai/read').field('requestId', REQUEST_ID).attach('audio', audio, 'job.m4a');
 }
 
 export async function setOutcome(client: Agent, outcome: string): Promise<void> {
