@@ -20,6 +20,14 @@ export interface PlanStatus {
   isInvalid: boolean;
 }
 
+/** Distances from the dimensioned line: the projection is outward, and the others are inward. */
+interface DrawnSection {
+  /** Null for a footing without a wall. */
+  wallThicknessFt: number | null;
+  footingProjectionFt: number;
+  footingInsetFt: number;
+}
+
 const VALID_STATUS: PlanStatus = { unknownTargetIds: [], isInvalid: false };
 
 /** Minimum sizes as drawn, below which the lines of the wall and its footing would merge. */
@@ -46,9 +54,35 @@ function getMargins(params: FoundationParams, traced: TracedWalls, viewport: Vie
   return viewport.heightPt < COMPACT_HEIGHT_PT ? COMPACT_MARGINS : ALL_SIDE_MARGINS;
 }
 
-/** The footing is centered under the wall. */
-function getFootingProjectionFt({ footingWidthIn, wallThicknessIn }: FoundationParams): number {
-  return Math.max(footingWidthIn - wallThicknessIn, 0) / 2 / INCHES_PER_FOOT;
+/** The footing is centered under the wall. Without a wall, its outer edge is the dimensioned line. */
+function getFootingProjectionFt(params: FoundationParams): number {
+  if (params.wallHeightIn <= 0) return 0;
+  return Math.max(params.footingWidthIn - params.wallThicknessIn, 0) / 2 / INCHES_PER_FOOT;
+}
+
+function measureDrawnSection(params: FoundationParams, pointsPerFoot: number): DrawnSection {
+  const enlargeToMinimum = (sizeFt: number, minSizePt: number): number =>
+    Math.max(sizeFt, minSizePt / pointsPerFoot);
+  if (params.wallHeightIn <= 0) {
+    const footingInsetFt = enlargeToMinimum(
+      params.footingWidthIn / INCHES_PER_FOOT,
+      MIN_FOOTING_PROJECTION_PT,
+    );
+    return { wallThicknessFt: null, footingProjectionFt: 0, footingInsetFt };
+  }
+  const wallThicknessFt = enlargeToMinimum(
+    params.wallThicknessIn / INCHES_PER_FOOT,
+    MIN_WALL_THICKNESS_PT,
+  );
+  const footingProjectionFt = enlargeToMinimum(
+    getFootingProjectionFt(params),
+    MIN_FOOTING_PROJECTION_PT,
+  );
+  return {
+    wallThicknessFt,
+    footingProjectionFt,
+    footingInsetFt: wallThicknessFt + footingProjectionFt,
+  };
 }
 
 function insetFace({ facePoints, isLoop, outsideSign }: TracedWalls, insetFt: number): Point[] {
@@ -112,15 +146,10 @@ export function drawFoundationPlan(
   }
 
   const { pointsPerFoot } = frame;
-  const wallThicknessFt = Math.max(
-    params.wallThicknessIn / INCHES_PER_FOOT,
-    MIN_WALL_THICKNESS_PT / pointsPerFoot,
+  const { wallThicknessFt, footingProjectionFt, footingInsetFt } = measureDrawnSection(
+    params,
+    pointsPerFoot,
   );
-  const footingProjectionFt = Math.max(
-    getFootingProjectionFt(params),
-    MIN_FOOTING_PROJECTION_PT / pointsPerFoot,
-  );
-  const footingInsetFt = wallThicknessFt + footingProjectionFt;
   const innerEdge = insetFace(traced, footingInsetFt);
   const footings: PolylineEntity[] = [
     ...[insetFace(traced, -footingProjectionFt), innerEdge].map((points) => ({
@@ -145,7 +174,7 @@ export function drawFoundationPlan(
     frame,
     entities: [
       ...footings,
-      ...drawWalls(traced, params.wallHeightIn > 0 ? wallThicknessFt : null, status),
+      ...drawWalls(traced, wallThicknessFt, status),
       ...(knownGap ? drawGap(knownGap, input) : []),
       ...walls.flatMap((wall, wallIndex) =>
         isDimensioned(wallIndex) ? drawWallDimension(wall, wallIndex, input) : [],
