@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import type { Drawing } from '../../../src/utils/drawing/drawing';
-import { createTextBox, doBoxesOverlap } from '../../../src/utils/drawing/orientedBox';
 import { createContext, listTextEntities } from './drawingFixtures';
 
 export const PROPERTY_OPTIONS = { seed: 3, numRuns: 300 };
@@ -21,23 +20,4 @@ export function listLabelTexts(drawing: Drawing): string[] {
 
 export function listLabelTargetIds(drawing: Drawing) {
   return listTextEntities(drawing).map(({ targetId }) => targetId);
-}
-
-/** The text of each label that leaves the frame or overlaps a later label. */
-export function listObscuredLabels(drawing: Drawing): string[] {
-  const { bounds, pointsPerFoot } = drawing.frame;
-  const labels = listTextEntities(drawing).map((entity) => ({
-    text: entity.text,
-    box: createTextBox(entity, pointsPerFoot),
-  }));
-  return labels
-    .filter(
-      ({ box }, index) =>
-        box.bounds.minX < bounds.minX ||
-        box.bounds.maxX > bounds.maxX ||
-        box.bounds.minY < bounds.minY ||
-        box.bounds.maxY > bounds.maxY ||
-        labels.slice(index + 1).some((other) => doBoxesOverlap(box, other.box)),
-    )
-    .map(({ text }) => text);
 }

@@ -17,6 +17,7 @@ import {
 import { getDirection } from './directions';
 import type { Entity } from './drawing';
 import { placeLabel, type Label } from './labels';
+import { createSegmentBox, doBoxesOverlap } from './orientedBox';
 
 export type Side = 'top' | 'right' | 'bottom' | 'left';
 
@@ -124,26 +125,33 @@ export function drawAlignedDimension(
   ]);
 }
 
-/** Draws nothing when `label` has no room: an unlabeled diagonal tells the user nothing. */
+/**
+ * Draws nothing when `label` has no room: an unlabeled diagonal tells the user nothing. The label
+ * covers one of `avoidedLines` only if no position is clear of them.
+ */
 export function drawDiagonal(
   diagonal: LineSegment,
   label: Label,
   { pointsPerFoot, reserveFirstFit }: AnnotationLayout,
+  avoidedLines: readonly LineSegment[] = [],
 ): Entity[] {
   if (!canHoldLabel(diagonal, label, pointsPerFoot)) {
     return [];
   }
   const direction = getDirection(diagonal);
-  const text = reserveFirstFit(
-    DIAGONAL_LABEL_RATIOS.map((ratio) =>
-      placeLabel(
-        label,
-        interpolatePoint(diagonal.start, diagonal.end, ratio),
-        direction,
-        pointsPerFoot,
-      ),
+  const placements = DIAGONAL_LABEL_RATIOS.map((ratio) =>
+    placeLabel(
+      label,
+      interpolatePoint(diagonal.start, diagonal.end, ratio),
+      direction,
+      pointsPerFoot,
     ),
   );
+  const avoidedBoxes = avoidedLines.map((line) => createSegmentBox(line, 0));
+  const clearPlacements = placements.filter(({ boxes }) =>
+    boxes.every((box) => !avoidedBoxes.some((avoidedBox) => doBoxesOverlap(avoidedBox, box))),
+  );
+  const text = reserveFirstFit([...clearPlacements, ...placements]);
   return text.length > 0
     ? [{ type: 'lineSet', layer: 'diagonal', lines: [diagonal] }, ...text]
     : [];

@@ -10,7 +10,7 @@ import { findNearestTargetId } from '../../../../src/utils/drawing/hitTest';
 import { getPointBounds } from '../../../../src/utils/geometry/bounds';
 import { createFoundation, createSegment, parsePoints } from '../../../fixtures/elements';
 import { createContext, listLayerEntities, listTexts } from '../drawingFixtures';
-import { hasNonFiniteNumber, listFaultyLabels } from './labelFaults';
+import { hasNonFiniteNumber, listFaultyLabels } from '../labelFaults';
 
 const POP_OUT: Pop = { type: 'out', offsetFt: 15, widthFt: 10, depthFt: 2 };
 
@@ -71,6 +71,17 @@ test('shows a question mark for an unknown length', () => {
 
 test('draws no wall on a footing-only foundation', () => {
   expect(listLayerEntities(drawPlan({ wallHeightIn: 0 }), 'wall')).toEqual([]);
+});
+
+test('draws a footing without a wall inward from the dimensioned line', () => {
+  const drawing = drawPlan({ wallHeightIn: 0, footingWidthIn: 24 });
+  const footingEdges = listLayerEntities(drawing, 'hidden').flatMap((entity) =>
+    entity.type === 'polyline' ? [getPointBounds(entity.contour.outline)] : [],
+  );
+  expect(footingEdges).toEqual([
+    { minX: 0, minY: 0, maxX: 40, maxY: 28 },
+    { minX: 2, minY: 2, maxX: 38, maxY: 26 },
+  ]);
 });
 
 test('centers a single interior footing', () => {

@@ -5,7 +5,7 @@ import { drawFoundationSection } from '../../../../src/utils/drawing/foundation/
 import type { UnitSystem } from '../../../../src/utils/units/unitSystem';
 import { createFoundation } from '../../../fixtures/elements';
 import { createContext, listLayerEntities, listTextEntities, listTexts } from '../drawingFixtures';
-import { hasNonFiniteNumber, listFaultyLabels } from './labelFaults';
+import { hasNonFiniteNumber, listFaultyLabels } from '../labelFaults';
 
 function drawSection(overrides: Partial<FoundationParams>, context = createContext()): Drawing {
   return drawFoundationSection(createFoundation(overrides).params, context);

@@ -4,12 +4,8 @@ import { drawPierSection } from '../../../../src/utils/drawing/pier/drawPierSect
 import { listPierBarSets } from '../../../../src/utils/takeoff/pier/pierBars';
 import { createPiers } from '../../../fixtures/elements';
 import { createContext, listLayerEntities } from '../drawingFixtures';
-import {
-  listLabelTexts,
-  listObscuredLabels,
-  PROPERTY_OPTIONS,
-  sectionContexts,
-} from '../sectionFixtures';
+import { listFaultyLabels } from '../labelFaults';
+import { listLabelTexts, PROPERTY_OPTIONS, sectionContexts } from '../sectionFixtures';
 
 const singlePiers: fc.Arbitrary<PierParams> = fc.record({
   pierCount: fc.constant(1),
@@ -68,7 +64,7 @@ test('a pier without verticals has no bars', () => {
 test('no label overlaps another or leaves the frame', () => {
   fc.assert(
     fc.property(singlePiers, sectionContexts, (params, context) => {
-      expect(listObscuredLabels(drawPierSection(params, context))).toEqual([]);
+      expect(listFaultyLabels(drawPierSection(params, context))).toEqual([]);
     }),
     PROPERTY_OPTIONS,
   );

@@ -1,9 +1,15 @@
 import type { Job } from '../../../../src/utils/api/generated/types.gen';
 import type { Drawing, Layer } from '../../../../src/utils/drawing/drawing';
+import {
+  createSegmentBox,
+  createTextBox,
+  doBoxesOverlap,
+} from '../../../../src/utils/drawing/orientedBox';
 import { drawElementPlan } from '../../../../src/utils/drawing/sheet/drawElementPlan';
 import { calculateTakeoff } from '../../../../src/utils/takeoff/calculateTakeoff';
 import { CASE_JOBS, getCaseJob } from '../../../fixtures/caseJobs';
-import { createContext, listLayerEntities, listTexts } from '../drawingFixtures';
+import { createJobWith, createRectangleSlab } from '../../../fixtures/elements';
+import { createContext, listLayerEntities, listTextEntities, listTexts } from '../drawingFixtures';
 import { LONG_WALL_JOB, RANCH_JOB } from './sheetFixtures';
 
 function drawFirstElement(job: Job): Drawing {
@@ -33,6 +39,21 @@ test('dimensions a 4 ft pop on a 200 ft wall', () => {
 test('labels the size of a cutout', () => {
   const drawing = drawFirstElement(getCaseJob('Pool deck with a cutout'));
   expect(listTexts(drawing, 'note')).toContain('32\'-0" × 16\'-0" opening');
+});
+
+test.each([
+  [30, 20],
+  [20, 30],
+])('keeps the diagonal label of a %i × %i ft slab clear of the saw cuts', (lengthFt, widthFt) => {
+  const drawing = drawFirstElement(createJobWith([createRectangleSlab(lengthFt, widthFt)]));
+  const sawCutBoxes = listLayerEntities(drawing, 'joint')
+    .flatMap((entity) => (entity.type === 'lineSet' ? entity.lines : []))
+    .map((line) => createSegmentBox(line, 0));
+  const crossingCounts = listTextEntities(drawing)
+    .filter(({ layer }) => layer === 'diagonal')
+    .map((label) => createTextBox(label, drawing.frame.pointsPerFoot))
+    .map((labelBox) => sawCutBoxes.filter((box) => doBoxesOverlap(box, labelBox)).length);
+  expect(crossingCounts).toEqual([0]);
 });
 
 test('draws every counted bolt', () => {

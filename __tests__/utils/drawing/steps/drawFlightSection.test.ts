@@ -6,10 +6,10 @@ import { DEFAULT_FLIGHT } from '../../../../src/utils/job/defaults';
 import { calculateOrder } from '../../../../src/utils/takeoff/calculateOrder';
 import { createJobWith, createSteps } from '../../../fixtures/elements';
 import { createContext } from '../drawingFixtures';
+import { listFaultyLabels } from '../labelFaults';
 import {
   listLabelTargetIds,
   listLabelTexts,
-  listObscuredLabels,
   PROPERTY_OPTIONS,
   sectionContexts,
 } from '../sectionFixtures';
@@ -67,7 +67,7 @@ test('an unknown size is a question mark', () => {
 test('no label overlaps another or leaves the frame', () => {
   fc.assert(
     fc.property(flights, sectionContexts, (flight, context) => {
-      expect(listObscuredLabels(drawFlightSection(flight, context))).toEqual([]);
+      expect(listFaultyLabels(drawFlightSection(flight, context))).toEqual([]);
     }),
     PROPERTY_OPTIONS,
   );

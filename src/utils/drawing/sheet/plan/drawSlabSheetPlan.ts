@@ -55,13 +55,14 @@ function drawDimensions(params: SlabParams, annotator: Annotator): Entity[] {
   const edges = listEdges(params);
   const bounds = getContourBounds(params);
   const [origin, , ...corners] = params.outline;
+  const sawCuts = layOutControlJoints(params).segments;
   return [
     ...(params.shape === 'circle'
       ? drawOverallDimensions(edges, bounds, annotator)
       : drawOutlineDimensions(edges, { bounds, clearanceFt: 0 }, annotator)),
     ...params.cutouts.flatMap((cutout) => drawCutoutDimensions(cutout, params, annotator)),
     ...(origin && params.shape !== 'circle'
-      ? drawDiagonals(origin, corners.slice(0, -1), MAX_DIAGONAL_COUNT, annotator)
+      ? drawDiagonals(origin, corners.slice(0, -1), MAX_DIAGONAL_COUNT, annotator, sawCuts)
       : []),
   ];
 }

@@ -147,12 +147,13 @@ export function drawOutlineDimensions(
   return [...overall, ...strings.flat(), ...local];
 }
 
-/** The longest `maxCount` diagonals from `origin` to `corners`. */
+/** The longest `maxCount` diagonals from `origin` to `corners`. Labels avoid `avoidedLines`. */
 export function drawDiagonals(
   origin: Point,
   corners: readonly Point[],
   maxCount: number,
   { layout, context }: Annotator,
+  avoidedLines: readonly LineSegment[] = [],
 ): Entity[] {
   return corners
     .map((corner) => createEdge(origin, corner))
@@ -161,6 +162,11 @@ export function drawDiagonals(
     .flatMap((diagonal) => {
       const length = context.formatter.formatPlanLength(diagonal.lengthFt);
       const text = context.translate('sheet.labels.diagonal', { length });
-      return drawDiagonal(diagonal, createLabel({ text, layer: 'diagonal' }, context), layout);
+      return drawDiagonal(
+        diagonal,
+        createLabel({ text, layer: 'diagonal' }, context),
+        layout,
+        avoidedLines,
+      );
     });
 }

@@ -1,6 +1,6 @@
-import type { Drawing } from '../../../../src/utils/drawing/drawing';
-import { createTextBox, doBoxesOverlap } from '../../../../src/utils/drawing/orientedBox';
-import { listTextEntities } from '../drawingFixtures';
+import type { Drawing } from '../../../src/utils/drawing/drawing';
+import { createTextBox, doBoxesOverlap } from '../../../src/utils/drawing/orientedBox';
+import { listTextEntities } from './drawingFixtures';
 
 /** The text of each label that leaves the frame or overlaps another label. */
 export function listFaultyLabels(drawing: Drawing): string[] {
