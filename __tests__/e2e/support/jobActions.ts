@@ -4,7 +4,7 @@ import { pressKeys, tapButton } from './actions';
 import { seedStorage } from './storage';
 
 /** Adds a 30 × 20 ft × 4 in slab to the empty job that the job editor shows. */
-export async function addFirstSlab(page: Page): Promise<void> {
+async function addFirstSlab(page: Page): Promise<void> {
   await tapButton(page, 'Slab');
   await pressKeys(page, '3', '0', 'Next', '2', '0');
   await tapButton(page, 'Done');

@@ -10,7 +10,7 @@ import { createServerBilling } from '../../../src/utils/api/billing';
 import { createFakeServices } from '../../support/createFakeServices';
 import { waitForWrites } from '../support/stateFixtures';
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 export const ANA_EMAIL = 'ana@example.com';
 export const BEN_EMAIL = 'ben@example.com';
 

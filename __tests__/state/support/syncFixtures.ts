@@ -15,7 +15,7 @@ import { waitForWrites } from './stateFixtures';
 
 export const ANA_EMAIL = 'ana@example.com';
 export const BEN_EMAIL = 'ben@example.com';
-export const SERVER_TIME_MS = Date.UTC(2027, 9, 6, 12);
+const SERVER_TIME_MS = Date.UTC(2027, 9, 6, 12);
 
 export function createServer() {
   const server = createHttpFake({ getTimeMs: () => SERVER_TIME_MS });

@@ -4,8 +4,8 @@ import { phoneWiped } from '../persistence/wipeActions';
 import type { CachedCategory, CachedForecast, ForecastState } from './forecastState';
 
 /** A 16-day forecast is about 40 KB of JSON. */
-export const MAX_FORECAST_COUNT = 12;
-export const MAX_SEISMIC_CATEGORY_COUNT = 200;
+const MAX_FORECAST_COUNT = 12;
+const MAX_SEISMIC_CATEGORY_COUNT = 200;
 
 const initialState: ForecastState = {
   formatVersion: FORMAT_VERSION,

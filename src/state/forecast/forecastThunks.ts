@@ -20,7 +20,7 @@ import {
   seismicCategoryRequested,
 } from './forecastStatusSlice';
 
-export const FORECAST_MAX_AGE_MS = 30 * 60_000;
+const FORECAST_MAX_AGE_MS = 30 * 60_000;
 
 function isForecastStale(cached: CachedForecast, nowMs: number, isPaid: boolean): boolean {
   const { forecast, receivedAtMs } = cached;

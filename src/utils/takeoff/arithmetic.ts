@@ -3,7 +3,7 @@ import { convertFractionToNumber } from '../units/convertFraction';
 
 import { NM_PER_FOOT } from '../units/nanometers';
 
-export const CU_NM_PER_CU_FOOT = BigInt(NM_PER_FOOT) * BigInt(NM_PER_FOOT) * BigInt(NM_PER_FOOT);
+const CU_NM_PER_CU_FOOT = BigInt(NM_PER_FOOT) * BigInt(NM_PER_FOOT) * BigInt(NM_PER_FOOT);
 export const CU_NM_PER_CU_YARD = 27n * CU_NM_PER_CU_FOOT;
 export const ZERO = new Fraction(0);
 

@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry/point';
 
 /** The group codes of the DXF R12 reference. A point's y code is its x code plus 10. */
-export const GROUP_CODE = {
+const GROUP_CODE = {
   recordType: 0,
   text: 1,
   name: 2,
