@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import type { DrawingContext } from '../../../utils/drawing/drawing';
 import { readElementDraft } from '../../../utils/job/forms/readElementDraft';
+import { listDraftNotices } from '../../../utils/job/spoken/listDraftNotices';
 import { listDraftValues } from '../../../utils/job/spoken/listDraftValues';
 import type { ReviewDraft } from '../../../utils/job/spoken/reviewDraft';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
 import { DrawingCanvas } from '../../drawing/DrawingCanvas';
 import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card, Divider } from '../../ui/Card';
 import { CheckRow } from '../../ui/CheckRow';
@@ -41,6 +43,7 @@ export function DraftCard({
   const { name } = draft;
   const reading = useMemo(() => readElementDraft(draft), [draft]);
   const { element } = reading;
+  const values = listDraftValues(reviewDraft, reading);
   const exactYd = useMemo(
     () => element && calculateOrder({ ...job, elements: [element] }).exactYd,
     [job, element],
@@ -69,7 +72,14 @@ export function DraftCard({
           createDrawing={createDrawing}
         />
         <FixList draft={draft} state={reading} onPress={onEdit} />
-        <ValueGrid draft={draft} values={listDraftValues(reviewDraft, reading)} />
+        {listDraftNotices(reviewDraft, values).map((notice) => (
+          <Banner
+            key={notice.code}
+            tone="warning"
+            message={t(`describeReview.notices.${notice.code}`, notice)}
+          />
+        ))}
+        <ValueGrid draft={draft} values={values} />
         <AdviceList element={element} />
       </Column>
       <Divider />

@@ -10,6 +10,12 @@ export const describeReview = {
   assumedValue: '{{label}}, {{value}}, assumed',
   missing: '{{name}} is missing',
   invalid: '{{name}} {{value}}',
+  notices: {
+    barSizeReplaced:
+      'You said #{{barNumber}} bar. Quarteryard counts #3 to #6, so this uses {{barSize}}.',
+    boltsOmitted:
+      'Anchor bolts are left out. They go in thickened edges: add one in Edit to count them.',
+  },
   fix: 'Fix the sizes',
   edit: 'Edit',
   editName: 'Edit {{name}}',

@@ -9,11 +9,14 @@ import { convertFoundation } from './convertFoundation';
 import { convertPier } from './convertPier';
 import { convertSlab } from './convertSlab';
 import { convertSteps } from './convertSteps';
+import { findBarSize } from './spokenValues';
 
 /** A draft made from a description. It is not part of its job until the user adds it. */
 export const reviewDraftSchema = z.object({
   draft: elementDraftSchema,
   assumedValues: assumedValuesSchema,
+  /** The described bar number, if it is not a `BarSize`. */
+  unsupportedBarNumber: z.number().optional(),
   isSelected: z.boolean(),
 });
 
@@ -46,13 +49,23 @@ function convertElement(
   }
 }
 
+function findUnsupportedBarNumber(element: SpokenElement): number | undefined {
+  if (element.type === 'steps' || element.barNumber === null) return undefined;
+  return findBarSize(element.barNumber) ? undefined : element.barNumber;
+}
+
 /** An unsaid value takes the editor's default, or stays empty. No value is moved into its range. */
 export function createReviewDraft(
   element: SpokenElement,
   options: ReviewDraftOptions,
 ): ReviewDraft {
   const { resolveValue, assumedValues } = createValueResolver();
-  return { draft: convertElement(element, options, resolveValue), assumedValues, isSelected: true };
+  return {
+    draft: convertElement(element, options, resolveValue),
+    assumedValues,
+    unsupportedBarNumber: findUnsupportedBarNumber(element),
+    isSelected: true,
+  };
 }
 
 /** Returns the capitalized name of `element`, or null if it has no valid name. */
