@@ -27,7 +27,7 @@ describe('moving an edge', () => {
 
 describe('bowing an edge', () => {
   it('stores the height as a bulge', () => {
-    const edit = { type: 'bowEdge', edgeIndex: 4, heightFt: 3 } as const;
+    const edit = { type: 'setEdgeArcHeight', edgeIndex: 4, heightFt: 3 } as const;
     expect(applyEdit(parseSketch(L_PATIO_POINTS), edit).sketch.arcs).toEqual([
       { edgeIndex: 4, bulge: 0.5 },
     ]);
@@ -35,9 +35,9 @@ describe('bowing an edge', () => {
 
   it('removes the arc at a height of 0', () => {
     const arcs = [{ edgeIndex: 1, bulge: 1 }];
-    expect(editRectangle({ type: 'bowEdge', edgeIndex: 1, heightFt: 0 }, { arcs }).arcs).toEqual(
-      [],
-    );
+    expect(
+      editRectangle({ type: 'setEdgeArcHeight', edgeIndex: 1, heightFt: 0 }, { arcs }).arcs,
+    ).toEqual([]);
   });
 });
 
@@ -122,7 +122,7 @@ describe('validity', () => {
   it.each<[string, SketchEdit]>([
     ['crosses the outline', { type: 'moveCorner', cornerIndex: 2, point: { x: 10, y: -5 } }],
     ['reverses the outline', { type: 'moveEdge', edgeIndex: 1, offsetFt: -25 }],
-    ['bows through the opposite edge', { type: 'bowEdge', edgeIndex: 0, heightFt: -11 }],
+    ['bows through the opposite edge', { type: 'setEdgeArcHeight', edgeIndex: 0, heightFt: -11 }],
     ['exceeds 1,000 ft', { type: 'scale', edgeIndex: 1, lengthFt: 501 }],
     ['closes within 1 in', { type: 'moveCorner', cornerIndex: 3, point: { x: 0, y: 0.05 } }],
   ])('refuses an edit that %s', (_, edit) => {

@@ -30,7 +30,7 @@ function listEdits(index: number, x: number, y: number): SketchEdit[] {
   return [
     { type: 'moveCorner', cornerIndex: index, point: { x, y } },
     { type: 'moveEdge', edgeIndex: index, offsetFt: x },
-    { type: 'bowEdge', edgeIndex: index, heightFt: x / 4 },
+    { type: 'setEdgeArcHeight', edgeIndex: index, heightFt: x / 4 },
     { type: 'addCorner', edgeIndex: index, ratio: Math.abs(x) / 30 },
     { type: 'removeCorner', cornerIndex: index },
     { type: 'setLength', edgeIndex: index, lengthFt: Math.abs(x), lockedEdgeIndexes: [0, 1] },

@@ -17,7 +17,7 @@ import { getChord, getDirection, getDotProduct, measureChordFt, roundPoint } fro
 export type SketchEdit =
   | { type: 'moveCorner'; cornerIndex: number; point: Point }
   | { type: 'moveEdge'; edgeIndex: number; offsetFt: number }
-  | { type: 'bowEdge'; edgeIndex: number; heightFt: number }
+  | { type: 'setEdgeArcHeight'; edgeIndex: number; heightFt: number }
   | { type: 'addCorner'; edgeIndex: number; ratio: number }
   | { type: 'removeCorner'; cornerIndex: number }
   | {
@@ -60,7 +60,7 @@ function moveEdge(sketch: Sketch, edgeIndex: number, offsetFt: number): Sketch {
   return { ...sketch, outline: replaceAt(startMoved, endIndex, slideCorner(endIndex, endIndex)) };
 }
 
-function bowEdge(sketch: Sketch, edgeIndex: number, heightFt: number): Sketch {
+function setEdgeArcHeight(sketch: Sketch, edgeIndex: number, heightFt: number): Sketch {
   const bulge = convertHeightToBulge(heightFt, measureChordFt(sketch.outline, edgeIndex));
   const arcs = sketch.arcs
     .filter((arc) => arc.edgeIndex !== edgeIndex)
@@ -75,8 +75,8 @@ function transformSketch(sketch: Sketch, edit: SketchEdit): Sketch {
       return { ...sketch, outline: replaceAt(sketch.outline, edit.cornerIndex, edit.point) };
     case 'moveEdge':
       return moveEdge(sketch, edit.edgeIndex, edit.offsetFt);
-    case 'bowEdge':
-      return bowEdge(sketch, edit.edgeIndex, edit.heightFt);
+    case 'setEdgeArcHeight':
+      return setEdgeArcHeight(sketch, edit.edgeIndex, edit.heightFt);
     case 'addCorner':
       return addCorner(sketch, edit.edgeIndex, edit.ratio);
     case 'removeCorner':

@@ -13,7 +13,10 @@ import { getEdgeRatio, getOutwardNormal, measureBowFt, measureChordFt } from './
 
 export type SketchTool = 'draw' | 'move' | 'curve' | 'corner' | 'remove';
 
-export type DragEdit = Extract<SketchEdit, { type: 'moveCorner' | 'moveEdge' | 'bowEdge' }>;
+export type DragEdit = Extract<
+  SketchEdit,
+  { type: 'moveCorner' | 'moveEdge' | 'setEdgeArcHeight' }
+>;
 
 export interface DragTarget {
   type: DragEdit['type'];
@@ -32,7 +35,7 @@ export function findDragTarget(
   const index = cornerIndex ?? findNearestEdge(sketch, point, radiusFt);
   const edge = index === null ? undefined : listEdges(sketch)[index];
   if (index === null || !edge) return null;
-  if (tool === 'curve') return { type: 'bowEdge', index, edge };
+  if (tool === 'curve') return { type: 'setEdgeArcHeight', index, edge };
   return { type: cornerIndex === null ? 'moveEdge' : 'moveCorner', index, edge };
 }
 
@@ -49,7 +52,7 @@ export function createTapEdit(
   if (edgeIndex === null) return null;
   const edge = getCyclicItem(listEdges(sketch), edgeIndex);
   if (tool === 'corner') return { type: 'addCorner', edgeIndex, ratio: getEdgeRatio(edge, point) };
-  return edge.arc ? { type: 'bowEdge', edgeIndex, heightFt: 0 } : null;
+  return edge.arc ? { type: 'setEdgeArcHeight', edgeIndex, heightFt: 0 } : null;
 }
 
 /** `snapId` changes whenever the drag snaps to a different value. */
@@ -92,7 +95,7 @@ export function describeDragEdit(
       const distance = formatPlanLength(Math.abs(edit.offsetFt));
       return t(`sketchPad.readout.${edit.offsetFt < 0 ? 'inward' : 'outward'}`, { distance });
     }
-    case 'bowEdge': {
+    case 'setEdgeArcHeight': {
       const edge = edges[edit.edgeIndex];
       if (!edge?.arc) return t('sketchPad.readout.straight');
       return t('sketchPad.readout.bow', {

@@ -49,7 +49,7 @@ export function createEntryEdit(
     case 'length':
       return { type: 'setLength', edgeIndex: index, lengthFt: valueFt, lockedEdgeIndexes };
     case 'bow':
-      return { type: 'bowEdge', edgeIndex: index, heightFt: valueFt };
+      return { type: 'setEdgeArcHeight', edgeIndex: index, heightFt: valueFt };
     case 'offset':
       return { type: 'moveEdge', edgeIndex: index, offsetFt: valueFt };
     case 'x':
