@@ -1,5 +1,6 @@
-import { setOffline, setSubscription, signIn } from './support/account';
-import { openDeletionSheet, openTab } from './support/accountScreens';
+import { openSecondPhone, setOffline, setSubscription, signIn } from './support/account';
+import { EMPTY_STATE_TITLE, readStoredText, signInAndSaveJob } from './support/accountData';
+import { deleteAccount, openDeletionSheet, openTab } from './support/accountScreens';
 import { tapButton } from './support/actions';
 import { createSlabJob } from './support/jobActions';
 import { expect, test } from './support/test';
@@ -32,4 +33,18 @@ test('deletion is disabled offline', async ({ page }) => {
   await setOffline(page, true);
   await openDeletionSheet(page);
   await expect(page.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
+});
+
+test('deletion wipes a second phone at its next request', async ({ page, browser }) => {
+  const { email } = await signInAndSaveJob(page);
+  const secondPhone = await openSecondPhone(browser);
+  await signIn(secondPhone, { email });
+  await expect.poll(() => readStoredText(secondPhone)).toContain('Untitled job');
+  await setOffline(secondPhone, true);
+
+  await deleteAccount(page);
+  await setOffline(secondPhone, false);
+
+  await expect(secondPhone.getByText(EMPTY_STATE_TITLE)).toBeVisible();
+  await expect.poll(() => readStoredText(secondPhone)).not.toContain('Untitled job');
 });

@@ -62,6 +62,11 @@ test.describe('a free user', () => {
     await expect(getPlanSheet(page).locator('rect').first()).toHaveAttribute('fill', '#FFFFFF');
   });
 
+  test('shares a PNG of 200 dpi', async ({ page }) => {
+    const { bytes } = await shareFile(page, 'Share image');
+    expect(readPngSize(bytes)).toEqual({ width: 3400, height: 2200 });
+  });
+
   test('shares a Letter sheet in the proportions of Letter', async ({ page }) => {
     await page.getByRole('radio', { name: 'Letter' }).tap();
     const { width, height } = readPngSize((await shareFile(page, 'Share image')).bytes);

@@ -36,7 +36,7 @@ export function createSampleJobs(): Job[] {
   ].map((fields) => createJob(randomUUID(), fields.name, fields));
 }
 
-/** An HTTP client with its own session, standing in for another phone of `email`. */
+/** An HTTP client with its own session, which simulates another phone of `email`. */
 export async function createUserHttp(email: string): Promise<AxiosInstance> {
   const http = axios.create({ baseURL: getApiUrl(), proxy: false });
   const { data } = await http.post('/auth/google', { idToken: createDevIdToken(email) });
