@@ -20,10 +20,15 @@ async function createPhoneWithUnsentJob() {
   return phone;
 }
 
-test('signs out and clears the token', async () => {
-  const { store, services } = await createSignedInPhone();
+test('signs out', async () => {
+  const { store } = await createSignedInPhone();
   expect(await store.dispatch(deleteAccount())).toEqual({ status: 'succeeded' });
   expect(selectAccount(store.getState())).toBeNull();
+});
+
+test('clears the token', async () => {
+  const { store, services } = await createSignedInPhone();
+  await store.dispatch(deleteAccount());
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 

@@ -128,12 +128,18 @@ describe('the token', () => {
 });
 
 describe('a refused call', () => {
-  test('signs out and clears the token on a 401', async () => {
-    const { store, server, services } = await createSignedInPhone();
+  test('expires the session on a 401', async () => {
+    const { store, server } = await createSignedInPhone();
     server.revokeSessions();
     const call = store.dispatch(callApi((api) => api.getAccount()));
     await expect(call).rejects.toMatchObject({ kind: 'unauthenticated' });
     expect(selectIsSessionExpired(store.getState())).toBe(true);
+  });
+
+  test('clears the token on a 401', async () => {
+    const { store, server, services } = await createSignedInPhone();
+    server.revokeSessions();
+    await Promise.allSettled([store.dispatch(callApi((api) => api.getAccount()))]);
     expect(await services.tokenStore.getToken()).toBeNull();
   });
 

@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express, { type Request } from 'express';
 import multer from 'multer';
-import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from './listenOnLoopback.js';
 import type { Responder } from './startProviderServer.js';
 
 /** Answers both OpenAI endpoints on loopback with `respond`, and records the parsed requests. */
@@ -10,18 +8,13 @@ export async function startOpenAiServer(
   respond: Responder,
 ): Promise<{ url: string; requests: Request[] }> {
   const requests: Request[] = [];
-  const server = express()
+  const app = express()
     .use(express.json(), multer().single('file'))
     .post(['/v1/audio/transcriptions', '/v1/responses'], (request, response) => {
       requests.push(request);
       respond(response);
-    })
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => {
-    server.close().closeAllConnections();
-  });
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`, requests };
+    });
+  return { url: `${await listenOnLoopback(app)}/v1`, requests };
 }
 
 function createResponseBody(content: object): object {

@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express, { type Request, type Response } from 'express';
-import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from './listenOnLoopback.js';
 
 export type Responder = (response: Response) => unknown;
 
@@ -10,15 +8,9 @@ export async function startProviderServer(
   respond: Responder,
 ): Promise<{ url: string; requests: Request[] }> {
   const requests: Request[] = [];
-  const server = express()
-    .get('/', (request, response) => {
-      requests.push(request);
-      respond(response);
-    })
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => {
-    server.close().closeAllConnections();
+  const app = express().get('/', (request, response) => {
+    requests.push(request);
+    respond(response);
   });
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`, requests };
+  return { url: `${await listenOnLoopback(app)}/`, requests };
 }

@@ -96,9 +96,14 @@ describe('another user', () => {
     });
   });
 
-  it('leaves the item unchanged by saving and deleting the same id', async () => {
+  it('leaves the item unchanged by saving the same id', async () => {
     const { owner, otherUser } = await setUpTwoUsers();
     await savePriceBook(otherUser, { changedItems: [{ ...item, price: '1' }] }).expect(200);
+    await owner.get('/pricebook').expect(200, { items: [item] });
+  });
+
+  it('leaves the item unchanged by deleting the same id', async () => {
+    const { owner, otherUser } = await setUpTwoUsers();
     await savePriceBook(otherUser, { deletedIds: [item.id] }).expect(200);
     await owner.get('/pricebook').expect(200, { items: [item] });
   });

@@ -11,8 +11,6 @@ import { listNotes, listQuantityRows } from './sidebarContent';
 import { createTitleBlockItems } from './titleBlock';
 import { createViewItems, type View } from './views';
 
-export type { SheetContext, SheetOptions };
-
 const BORDER_WIDTH_PT = 2;
 const MIN_SECTION_HEIGHT_EM = 16;
 const WATERMARK_SIZE_RATIO = 0.14;

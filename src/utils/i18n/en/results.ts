@@ -29,7 +29,6 @@ export const results = {
   },
   order: {
     title: 'Concrete to order',
-    pourTitle: 'Pour {{pourNumber}}',
     titleWithArea: '{{title}} · {{area}}',
     truckUnit_one: 'truck',
     truckUnit_other: 'trucks',
