@@ -165,3 +165,9 @@ it('removeRecording deletes the file', async () => {
   await recorder.removeRecording(RECORDING);
   expect(files.size).toBe(0);
 });
+
+it("fails if Android's permission request rejects", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'request').mockRejectedValue(new Error('No current activity.'));
+  expect(await recorder.startRecording(onProgress)).toEqual({ status: 'failed' });
+});

@@ -36,3 +36,10 @@ it('requests at most 600 px a side', async () => {
   await pickWithResponse({ didCancel: true });
   expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({ maxWidth: 600, maxHeight: 600 });
 });
+
+it('maps a native exception to failed', async () => {
+  launchImageLibrary.mockImplementation(() => {
+    throw new Error('No current activity.');
+  });
+  expect(await createNativeImagePicker().pickImage()).toEqual({ status: 'failed' });
+});

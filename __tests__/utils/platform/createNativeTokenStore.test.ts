@@ -46,3 +46,8 @@ it('clears the session item', async () => {
     service: 'com.quarteryard.app.session',
   });
 });
+
+it('rejects when the keychain does not clear the item', async () => {
+  nativeModule.resetGenericPasswordForOptions.mockRejectedValue(new Error('Keychain is locked.'));
+  await expect(tokenStore.clearToken()).rejects.toThrow('Keychain is locked.');
+});

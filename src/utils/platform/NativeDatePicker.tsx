@@ -21,6 +21,8 @@ export function NativeDatePicker({
       value={getLocalNoon(value)}
       onValueChange={(_event, time) => onChange(getCalendarDate(time))}
       onDismiss={onDismiss}
+      // Android calls only `onError` if the dialog fails to open.
+      onError={onDismiss}
     />
   );
 }

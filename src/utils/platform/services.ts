@@ -29,7 +29,7 @@ export interface TokenStore {
 export type GoogleSignInResult =
   { status: 'signedIn'; idToken: string } | { status: 'cancelled' } | { status: 'unavailable' };
 
-/** Only `removeSharedFile` rejects. */
+/** Neither method rejects. */
 export interface GoogleSignIn {
   requestIdToken(): Promise<GoogleSignInResult>;
   /** Makes the next `requestIdToken` show the account chooser. */
