@@ -3,6 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { assertNoTestLogin } from './assertNoTestLogin';
 import { assertPdfCodeIsLazy } from './assertPdfCodeIsLazy';
 import { findHermesTool } from './findHermesTool';
 
@@ -39,6 +40,7 @@ function buildBundle(platform: string): void {
   ];
   execFileSync(process.execPath, metroArguments, { stdio: 'inherit' });
   assertOnlyReleaseModules(sourceMapPath);
+  assertNoTestLogin(readFileSync(bundlePath, 'utf8'));
 
   const compilerPath = findHermesTool('hermes-compiler/hermesc', 'hermesc');
   const compilerArguments = [
