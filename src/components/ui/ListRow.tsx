@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { Column } from './Stack';
 import { Text } from './Text';
 import type { ColorName } from './theme';
@@ -26,6 +27,8 @@ interface ListRowProps {
   /** The accessible name of a pressable row. Defaults to the title and subtitle. */
   accessibilityLabel?: string;
   isExpanded?: boolean;
+  /** Replaces `trailing` with a spinner. */
+  isBusy?: boolean;
 }
 
 export function ListRow({
@@ -38,7 +41,9 @@ export function ListRow({
   onPress,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   isExpanded,
+  isBusy,
 }: ListRowProps): ReactElement {
+  const { colors } = useTheme();
   const content = (
     <>
       {leading}
@@ -53,7 +58,7 @@ export function ListRow({
         ) : null}
         {children}
       </Column>
-      {trailing}
+      {isBusy ? <ActivityIndicator color={colors.textMuted} aria-hidden /> : trailing}
     </>
   );
 
@@ -62,6 +67,7 @@ export function ListRow({
     <Touchable
       label={accessibilityLabel}
       aria-expanded={isExpanded}
+      aria-busy={isBusy}
       onPress={onPress}
       style={LIST_ROW_STYLE}
     >

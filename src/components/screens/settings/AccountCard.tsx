@@ -5,8 +5,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { restorePurchases, signOut } from '../../../state/session/sessionThunks';
 import { selectUnsentCount } from '../../../state/sync/syncSelectors';
@@ -28,7 +26,6 @@ interface AccountCardProps {
 
 export function AccountCard({ email, onDeleted }: AccountCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector(selectUnsentCount);
   const isPro = useSubscription().status === 'pro';
@@ -55,7 +52,7 @@ export function AccountCard({ email, onDeleted }: AccountCardProps): ReactElemen
         <ListRow
           title={t('settings.account.restore')}
           leading={<Icon glyph={RotateCcw} />}
-          trailing={request.pendingName && <ActivityIndicator color={colors.textMuted} />}
+          isBusy={Boolean(request.pendingName)}
           onPress={() => request.send('restore')}
         />
         <ListRow

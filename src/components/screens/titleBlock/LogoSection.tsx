@@ -2,8 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { Linking } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectLogo, selectUserTitleBlock } from '../../../state/titleBlock/titleBlockSelectors';
 import {
@@ -21,7 +20,6 @@ import { SectionTitle } from '../../ui/SectionTitle';
 
 export function LogoSection(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const hasLogo = useAppSelector(selectLogo) !== null;
   const { isLogoRejected } = useAppSelector(selectUserTitleBlock);
@@ -71,7 +69,7 @@ export function LogoSection(): ReactElement {
           title={t(hasLogo ? 'titleBlock.logo.replace' : 'titleBlock.logo.add')}
           subtitle={hasLogo ? undefined : t('titleBlock.logo.hint')}
           leading={<Icon glyph={ImagePlus} />}
-          trailing={pickStatus === 'pending' && <ActivityIndicator color={colors.textMuted} />}
+          isBusy={pickStatus === 'pending'}
           onPress={() => void handlePickPress()}
         />
         {hasLogo && (
