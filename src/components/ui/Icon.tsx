@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from './theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ glyph: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Glyph color={colors[color]} size={size} style={{ flexShrink: 0 }} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeypadFormContext } from '../../shared/form/KeypadFormContext';
 import { FieldGroup, type NumberFieldProps } from '../../shared/form/NumberFieldRow';
@@ -17,9 +17,26 @@ interface EntryRowProps {
   children: ReactNode;
 }
 
+interface MenuButtonProps {
+  name: string;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/** Memoized because each key renders every row of the list. */
+const MenuButton = memo(function MenuButton({ name, onOpenChange }: MenuButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      label={t('elementEditor.entryMenu', { name })}
+      icon={EllipsisVertical}
+      color="textMuted"
+      onPress={() => onOpenChange(true)}
+    />
+  );
+});
+
 /** One numbered entry of a list of sides or corners, with a menu. */
 export function EntryRow({ index, name, fields, actions, children }: EntryRowProps): ReactElement {
-  const { t } = useTranslation();
   const { focusedPath } = useKeypadFormContext();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -27,12 +44,7 @@ export function EntryRow({ index, name, fields, actions, children }: EntryRowPro
       <Row gap={6} align="stretch" style={{ marginRight: -12 }}>
         <IndexBadge index={index} isActive={fields.some(({ path }) => path === focusedPath)} />
         {children}
-        <IconButton
-          label={t('elementEditor.entryMenu', { name })}
-          icon={EllipsisVertical}
-          color="textMuted"
-          onPress={() => setIsMenuOpen(true)}
-        />
+        <MenuButton name={name} onOpenChange={setIsMenuOpen} />
       </Row>
       {isMenuOpen && (
         <ActionSheet title={name} actions={actions} onClose={() => setIsMenuOpen(false)} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { Text } from '../../ui/Text';
 
@@ -12,7 +12,7 @@ const Tile = styled.View<{ $isActive: boolean }>`
 `;
 
 /** The number of a list entry, counted from 1 as on the drawing. */
-export function IndexBadge({
+export const IndexBadge = memo(function IndexBadge({
   index,
   isActive,
 }: {
@@ -26,4 +26,4 @@ export function IndexBadge({
       </Text>
     </Tile>
   );
-}
+});

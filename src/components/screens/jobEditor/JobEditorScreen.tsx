@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectUnfinishedDrafts } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
-import { selectIsJobEditable, selectJob } from '../../../state/jobs/jobSelectors';
+import { selectIsJobEditable } from '../../../state/jobs/jobSelectors';
 import type { JobElement } from '../../../utils/api/generated/types.gen';
 import { hasPourControls } from '../../../utils/job/pours';
 import { calculateOrder } from '../../../utils/takeoff/calculateOrder';
@@ -14,6 +14,7 @@ import { ReadOnlyNotice } from '../../shared/ReadOnlyNotice';
 import { UndoSnackbar } from '../../shared/UndoSnackbar';
 import { useRequireEditable } from '../../shared/useRequireEditable';
 import { useStartElement } from '../../shared/useStartElement';
+import { useVisibleJob } from '../../shared/useVisibleJob';
 import { WeatherCredit } from '../../shared/WeatherCredit';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenContent } from '../../ui/Screen';
@@ -41,7 +42,7 @@ export function JobEditorScreen({
 }: RootScreenProps<'JobEditor'>): ReactElement | null {
   const { jobId } = route.params;
   const { t } = useTranslation();
-  const job = useAppSelector((state) => selectJob(state, jobId));
+  const job = useVisibleJob(jobId);
   const unfinishedCount = useAppSelector((state) => selectUnfinishedDrafts(state, jobId).length);
   const order = useMemo(() => job && calculateOrder(job), [job]);
   const startElement = useStartElement();

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectElementNames } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
-import { selectJob } from '../../../state/jobs/jobSelectors';
 import type { JobElement } from '../../../utils/api/generated/types.gen';
 import {
   type JobLimitIssue,
@@ -10,6 +9,7 @@ import {
   validateJobLimits,
 } from '../../../utils/takeoff/validateJobLimits';
 import { useServices } from '../../shared/ServicesContext';
+import { useVisibleJob } from '../../shared/useVisibleJob';
 import { useFormatter } from '../../ui/FormatterContext';
 
 interface JobLimits {
@@ -24,7 +24,7 @@ export function useJobLimits(jobId: string): JobLimits {
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
   const { haptics } = useServices();
-  const job = useAppSelector((state) => selectJob(state, jobId));
+  const job = useVisibleJob(jobId);
   // Includes unfinished elements, so that each of them can still be committed.
   const elementCount = useAppSelector((state) => selectElementNames(state, jobId).length);
   const [refusal, setRefusal] = useState<{ message: string; elementCount: number } | null>(null);

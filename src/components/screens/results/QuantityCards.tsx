@@ -11,7 +11,7 @@ import { useRequireEditable } from '../../shared/useRequireEditable';
 import { Banner } from '../../ui/Banner';
 import { AdviceNotices } from './AdviceNotices';
 import { BudgetCard } from './budget/BudgetCard';
-import { ElementQuantities } from './ElementQuantities';
+import { ElementQuantitiesList } from './ElementQuantitiesList';
 import { ElementsCard } from './ElementsCard';
 import { MaterialsCard } from './MaterialsCard';
 import { RebarCard } from './RebarCard';
@@ -43,19 +43,7 @@ export function QuantityCards({ job, takeoff }: { job: Job; takeoff: Takeoff }):
       ))}
       <MaterialsCard elements={takeoff.elements} />
       <BudgetCard job={job} takeoff={takeoff} />
-      {job.elements.map((element, index) => {
-        const elementTakeoff = takeoff.elements[index];
-        return (
-          elementTakeoff && (
-            <ElementQuantities
-              key={element.id}
-              job={job}
-              element={element}
-              takeoff={elementTakeoff}
-            />
-          )
-        );
-      })}
+      <ElementQuantitiesList job={job} takeoff={takeoff} />
       <Banner message={t('results.disclaimer')} />
     </>
   );

@@ -2,10 +2,9 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../../state/hooks';
-import { selectJob } from '../../../state/jobs/jobSelectors';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ReadOnlyNotice } from '../../shared/ReadOnlyNotice';
+import { useVisibleJob } from '../../shared/useVisibleJob';
 import { Button } from '../../ui/Button';
 import { Screen, ScreenContent, ScreenFooter } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -19,7 +18,7 @@ import { UnfinishedNotices } from './UnfinishedNotices';
 export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>): ReactElement {
   const { t } = useTranslation();
   const { jobId } = route.params;
-  const job = useAppSelector((state) => selectJob(state, jobId));
+  const job = useVisibleJob(jobId);
 
   // After a shortcut the stack has no JobEditor, and `popTo` replaces this screen with it.
   function openJobEditor(): void {
