@@ -2,6 +2,7 @@ import type { Express } from 'express';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from './database/migrateDatabase.js';
 import type { Dependencies } from './dependencies.js';
 import { deleteExpiredReads } from './features/ai/readQueries.js';
+import { getTownIndex } from './features/places/townIndex.js';
 import { startHttpServer, type RunningServer } from './http/startHttpServer.js';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
@@ -13,6 +14,8 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, database, logger } = dependencies;
   await migrateDatabase(config.databaseUrl, MIGRATIONS_DIRECTORY);
+  // Built before listening, so that the first place search does not block other requests.
+  getTownIndex();
   const httpServer = await startHttpServer(app, config);
   const cleanupTimer = setInterval(() => {
     deleteExpiredReads(dependencies).catch((error: unknown) => {

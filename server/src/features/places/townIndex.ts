@@ -31,7 +31,8 @@ function createTownIndex(towns: Town[]): TownIndex {
 
 let townIndex: TownIndex | undefined;
 
-function getTownIndex(): TownIndex {
+/** Builds the index on the first call. */
+export function getTownIndex(): TownIndex {
   townIndex ??= createTownIndex(getPlaceData().towns);
   return townIndex;
 }
