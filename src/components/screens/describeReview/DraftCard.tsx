@@ -76,7 +76,11 @@ export function DraftCard({
           <Banner
             key={notice.code}
             tone="warning"
-            message={t(`describeReview.notices.${notice.code}`, notice)}
+            message={
+              notice.code === 'barSizeReplaced'
+                ? t('describeReview.notices.barSizeReplaced', notice)
+                : t('describeReview.notices.boltsOmitted')
+            }
           />
         ))}
         <ValueGrid draft={draft} values={values} />
