@@ -10,7 +10,7 @@ import {
   signInWithPrices,
 } from './support/priceBook';
 import { createSlab, seedResults } from './support/results';
-import { expect, test } from './support/test';
+import { expect, getApiUrl, test } from './support/test';
 
 const CONCRETE = createPriceItem('concrete_yd', '165', 'yd3');
 const DRIVEWAY = createSlab('Driveway', 30, 20);
@@ -76,4 +76,10 @@ test('the locked budget opens the paywall', async ({ page }) => {
   await seedResults(page, { elements: [DRIVEWAY] });
   await tapButton(page, 'Unlock the budget');
   await expect(page.getByText(/14-day free trial/).first()).toBeVisible();
+});
+
+test('the price book shows a skeleton until its first sync ends', async ({ page }) => {
+  await page.route(`${getApiUrl()}/pricebook`, () => undefined);
+  await signInWithPrices(page, []);
+  await expect(page.getByRole('progressbar', { name: 'Loading your prices' })).toBeVisible();
 });

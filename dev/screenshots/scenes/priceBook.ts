@@ -8,6 +8,7 @@ import {
   signInWithPrices,
 } from '../../../__tests__/e2e/support/priceBook';
 import { createSlab, seedResults } from '../../../__tests__/e2e/support/results';
+import { getApiUrl } from '../../../__tests__/e2e/support/test';
 import { createPriceItem } from '../../../__tests__/fixtures/priceItems';
 
 const DRIVEWAY = createSlab('Driveway', 40, 22, { barSize: '#4' });
@@ -62,4 +63,9 @@ export async function showBudget(page: Page): Promise<void> {
 export async function showLockedBudget(page: Page): Promise<void> {
   await seedResults(page, { elements: [DRIVEWAY] });
   await scrollToBudget(page);
+}
+
+export async function showLoading(page: Page): Promise<void> {
+  await page.route(`${getApiUrl()}/pricebook`, () => undefined);
+  await signInWithPrices(page, []);
 }

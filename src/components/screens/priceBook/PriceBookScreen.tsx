@@ -15,7 +15,9 @@ import { LockedPriceBook } from './LockedPriceBook';
 import { PriceBookNotice } from './PriceBookNotice';
 import { PricedCountPanel } from './PricedCountPanel';
 import { PriceList } from './PriceList';
+import { PriceListSkeleton } from './PriceListSkeleton';
 import { PriceSheet } from './PriceSheet';
+import { useIsPriceBookLoading } from './useIsPriceBookLoading';
 
 export function PriceBookScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +26,7 @@ export function PriceBookScreen(): ReactElement {
   const requirePaid = useRequirePaid();
   const isPaid = useAppSelector(selectIsPaid);
   const items = useAppSelector(selectPriceItems);
+  const isLoading = useIsPriceBookLoading();
   const [target, setTarget] = useState<PriceTarget | null>(null);
 
   function openPaywall(): void {
@@ -41,12 +44,18 @@ export function PriceBookScreen(): ReactElement {
       {isPaid || items.length > 0 ? (
         <ScreenContent>
           <PriceBookNotice onSubscribe={openPaywall} />
-          {isPaid && <PricedCountPanel items={items} />}
-          <PriceList
-            items={items}
-            isEditable={isPaid}
-            onSelect={(selected) => requirePaid('budget', () => setTarget(selected))}
-          />
+          {isLoading ? (
+            <PriceListSkeleton />
+          ) : (
+            <>
+              {isPaid && <PricedCountPanel items={items} />}
+              <PriceList
+                items={items}
+                isEditable={isPaid}
+                onSelect={(selected) => requirePaid('budget', () => setTarget(selected))}
+              />
+            </>
+          )}
         </ScreenContent>
       ) : (
         <LockedPriceBook onUnlock={openPaywall} />

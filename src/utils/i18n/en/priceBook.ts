@@ -1,5 +1,6 @@
 export const priceBook = {
   title: 'Price book',
+  loading: 'Loading your prices',
   addItem: 'Add other item',
   duplicate: 'Not used: the higher price counts',
   otherHint: 'Pump, fiber, fuel surcharge. You choose which ones count in your budgets.',
