@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ForecastDay } from '../../../utils/api/generated/types.gen';
 import { useFormatter } from '../../ui/FormatterContext';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useScaledWindowWidth } from '../../ui/useTextScale';
-import { formatMetric } from './describeDay';
+import { findHourRiskLevel, formatMetric } from './describeDay';
 import { formatClockTime, parseClockHours } from './formatForecastTime';
 import { findRange, HOURS_PER_DAY, listHourlyBars, type Metric } from './hourlyBars';
 
 const PLOT_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
+const RISK_COLORS = { moderate: 'riskModerate', high: 'riskHigh' } as const;
 /** Below this scaled width, eight axis labels would touch. */
 const COMPACT_WINDOW_WIDTH = 310;
 
@@ -21,7 +22,10 @@ interface HourlyChartProps {
   metric: Metric;
 }
 
-/** One bar per hour, muted before the start time. An hour without a value has no bar. */
+/**
+ * One bar per hour, muted before the start time. The hours that set a risk reason take its color.
+ * An hour without a value has no bar.
+ */
 export function HourlyChart({ day, metric }: HourlyChartProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors, scheme } = useTheme();
@@ -40,6 +44,12 @@ export function HourlyChart({ day, metric }: HourlyChartProps): ReactElement {
   const start = t('weather.start', { time: formatClockTime(day.startTime, i18n.language) });
   const startHours = parseClockHours(day.startTime);
   const barColor = scheme === 'dark' ? colors.canvasMuted : colors.canvas;
+
+  function getBarFill(hour: number, value: number | null): ViewStyle {
+    const riskLevel = findHourRiskLevel(day.reasons, metric, value);
+    if (riskLevel) return { backgroundColor: colors[RISK_COLORS[riskLevel]] };
+    return { backgroundColor: barColor, opacity: hour < Math.floor(startHours) ? 0.45 : 1 };
+  }
 
   return (
     <Column accessible role="img" aria-label={`${summary}. ${start}`} gap={4}>
@@ -77,8 +87,7 @@ export function HourlyChart({ day, metric }: HourlyChartProps): ReactElement {
                 marginHorizontal: 2,
                 height: value === null ? 0 : Math.max(heightFraction * PLOT_HEIGHT, MIN_BAR_HEIGHT),
                 borderRadius: 3,
-                backgroundColor: barColor,
-                opacity: hour < Math.floor(startHours) ? 0.45 : 1,
+                ...getBarFill(hour, value),
               }}
             />
           ))}

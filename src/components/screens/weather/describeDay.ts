@@ -44,6 +44,20 @@ export function getLeadingMetric({ reasons, rating }: ForecastDay): Metric {
   return reason ? REASON_METRICS[reason.code] : 'tempF';
 }
 
+/** Returns the level of the reason whose extreme the hourly `value` reaches, in whole units. */
+export function findHourRiskLevel(
+  reasons: readonly RiskReason[],
+  metric: Metric,
+  value: number | null,
+): RiskReason['level'] | undefined {
+  if (value === null) return undefined;
+  return reasons.find((reason) => {
+    if (reason.value === null || REASON_METRICS[reason.code] !== metric) return false;
+    const difference = Math.round(value) - Math.round(reason.value);
+    return reason.code === 'cold' ? difference <= 0 : difference >= 0;
+  })?.level;
+}
+
 /** A missing input triggers no add-on, so empty `addOns` alone does not rule out protection. */
 export function needsNoProtection(day: Pick<ForecastDay, 'addOns' | 'reasons'>): boolean {
   return day.addOns.length === 0 && day.reasons.every(({ value }) => value !== null);
