@@ -21,10 +21,19 @@ export const describe = {
   examples: {
     title: 'Say something like',
     quote: '“{{phrase}}”',
-    slab: '24 by 24 garage, 4 inches, number 4 bar at 18, 12 by 12 thickened edge',
-    foundation: '40 by 30 foundation, 8 inch wall, 4 feet tall, on a 16 by 8 footing',
-    steps: 'Front steps, 4 feet wide, 3 risers at 7 inches, 11 inch treads',
-    pier: 'Six 12 inch piers, 4 feet deep',
+    imperial: {
+      slab: '24 by 24 garage, 4 inches, number 4 bar at 18, 12 by 12 thickened edge',
+      foundation: '40 by 30 foundation, 8 inch wall, 4 feet tall, on a 16 by 8 footing',
+      steps: 'Front steps, 4 feet wide, 3 risers at 7 inches, 11 inch treads',
+      pier: 'Six 12 inch piers, 4 feet deep',
+    },
+    metric: {
+      slab: '7 by 7 meter garage, 100 millimeters, number 4 bar at 450, 300 by 300 thickened edge',
+      foundation:
+        '12 by 9 meter foundation, 200 millimeter wall, 1.2 meters tall, on a 400 by 200 footing',
+      steps: 'Front steps, 1.2 meters wide, 3 risers at 175 millimeters, 280 treads',
+      pier: 'Six 300 millimeter piers, 1.2 meters deep',
+    },
   },
   actions: {
     start: 'Start recording',
