@@ -12,6 +12,10 @@ import { ScreenFooter } from '../ui/Screen';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { SCREEN_MARGIN } from '../ui/theme';
+import { useTextScale } from '../ui/useTextScale';
+
+/** Below this scaled window height, the illustration would push the body out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 580;
 
 const Backdrop = styled.View`
   flex: 1;
@@ -49,6 +53,7 @@ export function BlueprintScreen({
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const hasIllustration = height / useTextScale() >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <Backdrop>
@@ -67,9 +72,11 @@ export function BlueprintScreen({
       </Row>
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
         <Column gap={12} justify="center" style={{ flexGrow: 1, paddingTop: 4, paddingBottom: 18 }}>
-          <Column aria-hidden align="center" style={{ overflow: 'hidden' }}>
-            {illustration}
-          </Column>
+          {hasIllustration && (
+            <Column aria-hidden align="center" style={{ overflow: 'hidden' }}>
+              {illustration}
+            </Column>
+          )}
           <Column gap={2} style={{ paddingHorizontal: SCREEN_MARGIN }}>
             <Text role="heading" variant="heading" color="canvasLine" align="center">
               {title}

@@ -12,6 +12,10 @@ import { useRequireEditable } from '../../shared/useRequireEditable';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Stack';
+import { useScaledWindowWidth } from '../../ui/useTextScale';
+
+/** Below this scaled width, the size button omits its text to leave room for the job name. */
+const COMPACT_WINDOW_WIDTH = 300;
 
 interface EditActionsProps {
   job: Job;
@@ -24,6 +28,7 @@ export function EditActions({ job, onEditJob }: EditActionsProps): ReactElement 
   const openElement = useOpenElement(job.id);
   const requireEditable = useRequireEditable(job.id);
   const isEditable = useAppSelector((state) => selectIsJobEditable(state, job.id));
+  const isCompact = useScaledWindowWidth() < COMPACT_WINDOW_WIDTH;
   const onlyElement = job.elements.length === 1 ? job.elements[0] : undefined;
 
   if (!isEditable || !onlyElement) {
@@ -39,13 +44,22 @@ export function EditActions({ job, onEditJob }: EditActionsProps): ReactElement 
   }
   return (
     <Row gap={4} style={{ marginRight: -12 }}>
-      <Button
-        variant="text"
-        icon={Ruler}
-        label={t('results.size')}
-        accessibilityLabel={t('results.changeSize')}
-        onPress={() => openElement(onlyElement.id)}
-      />
+      {isCompact ? (
+        <IconButton
+          label={t('results.changeSize')}
+          icon={Ruler}
+          color="accentText"
+          onPress={() => openElement(onlyElement.id)}
+        />
+      ) : (
+        <Button
+          variant="text"
+          icon={Ruler}
+          label={t('results.size')}
+          accessibilityLabel={t('results.changeSize')}
+          onPress={() => openElement(onlyElement.id)}
+        />
+      )}
       <IconButton label={t('results.addMore')} icon={Plus} color="accentText" onPress={onEditJob} />
     </Row>
   );
