@@ -11,7 +11,7 @@ export const credits = {
     },
     geoNames: {
       name: 'GeoNames',
-      detail: 'Town and ZIP search, through Open-Meteo.',
+      detail: 'Names and positions of towns and ZIP codes.',
       license: 'CC BY 4.0',
     },
     usgs: {
