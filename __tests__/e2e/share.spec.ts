@@ -52,11 +52,11 @@ test.describe('a subscriber', () => {
   });
 
   for (const [title, fileName] of Object.entries({
-    'Plan sheets': 'Untitled job - plan.pdf',
-    'CAD drawing': 'Untitled job - plan.dxf',
-    Report: 'Untitled job - takeoff.pdf',
-    Spreadsheet: 'Untitled job - takeoff.csv',
-    'Job file': 'Untitled job - job.json',
+    'Plan sheets': `30' × 20' slab - plan.pdf`,
+    'CAD drawing': `30' × 20' slab - plan.dxf`,
+    Report: `30' × 20' slab - takeoff.pdf`,
+    Spreadsheet: `30' × 20' slab - takeoff.csv`,
+    'Job file': `30' × 20' slab - job.json`,
   })) {
     test(`exports ${fileName}`, async ({ page }) => {
       expect((await shareFile(page, new RegExp(`^${title},`))).fileName).toBe(fileName);

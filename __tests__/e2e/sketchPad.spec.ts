@@ -161,7 +161,7 @@ test.describe('a sketched slab with an arc, after expiry', () => {
     await tapButton(page, 'Back');
     await setSubscription(email, 'expired');
     await page.reload();
-    await getJobRow(page, 'Untitled job').tap();
+    await getJobRow(page, `20' × 19' slab`).tap();
     await page.getByRole('button', { name: 'Copy to draft' }).waitFor();
   });
 

@@ -1,12 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { selectElementDraft, selectIsUnderReview } from '../../../state/editor/editorSelectors';
 import { elementDraftChanged, elementDraftDiscarded } from '../../../state/editor/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectJob } from '../../../state/jobs/jobSelectors';
-import { elementCommitted } from '../../../state/jobs/jobsSlice';
+import { elementCommitted, jobChanged } from '../../../state/jobs/jobsSlice';
+import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
+import { suggestJobName } from '../../../utils/job/suggestJobName';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useLastDefined } from '../../shared/useLastDefined';
+import { useFormatter } from '../../ui/FormatterContext';
 import { FoundationEditor } from '../foundationEditor/FoundationEditor';
 import { PierEditor } from '../pierEditor/PierEditor';
 import { SlabEditor } from '../slabEditor/SlabEditor';
@@ -18,6 +22,8 @@ export function ElementEditorScreen({
   route: { params },
 }: RootScreenProps<'ElementEditor'>): ReactElement | null {
   const { elementId, isShortcut } = params;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
   const dispatch = useAppDispatch();
   const draft = useLastDefined(useAppSelector((state) => selectElementDraft(state, elementId)));
   const job = useAppSelector((state) => draft && selectJob(state, draft.jobId));
@@ -39,6 +45,20 @@ export function ElementEditorScreen({
     dispatch(elementDraftChanged({ ...nextDraft, isEdited: true }));
   }
 
+  /** A shortcut names its job after the element, and that name follows later edits of the size. */
+  function commitElement(targetJob: Job, element: JobElement): void {
+    const { id: jobId, name: currentName, elements } = targetJob;
+    const previous = elements.find(({ id }) => id === element.id);
+    const hasAutomaticName = previous
+      ? currentName === suggestJobName(targetJob, previous, formatter, t)
+      : isShortcut && currentName === t('jobs.defaultName');
+    dispatch(elementCommitted({ jobId, element }));
+    if (hasAutomaticName) {
+      const name = suggestJobName(targetJob, element, formatter, t);
+      dispatch(jobChanged({ jobId, changes: { name } }));
+    }
+  }
+
   const actions: EditorActions = {
     onChange: changeDraft,
     onRemove: (nextDraft, entryName) => {
@@ -54,7 +74,7 @@ export function ElementEditorScreen({
     onCommit: (element) => {
       // A second tap can arrive while the screen slides away.
       if (!navigation.isFocused()) return;
-      if (!isUnderReview) dispatch(elementCommitted({ jobId: job.id, element }));
+      if (!isUnderReview) commitElement(job, element);
       if (isShortcut) navigation.replace('Results', { jobId: job.id });
       else navigation.goBack();
     },

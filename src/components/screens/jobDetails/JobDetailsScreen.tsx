@@ -4,11 +4,13 @@ import { selectInvalidJobInputs } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsJobEditable, selectJob } from '../../../state/jobs/jobSelectors';
 import type { Job } from '../../../utils/api/generated/types.gen';
+import { suggestJobName } from '../../../utils/job/suggestJobName';
 import type { JobDetailsField, RootScreenProps } from '../../navigation/routes';
 import { KeypadFormLayout } from '../../shared/form/KeypadFormLayout';
 import { NumberFieldRow } from '../../shared/form/NumberFieldRow';
 import { useServices } from '../../shared/ServicesContext';
 import { Button } from '../../ui/Button';
+import { useFormatter } from '../../ui/FormatterContext';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -26,9 +28,14 @@ interface JobDetailsFormProps {
 
 function JobDetailsForm({ job, initialField, onClose }: JobDetailsFormProps): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const { haptics } = useServices();
   const invalidInputs = useAppSelector((state) => selectInvalidJobInputs(state, job.id));
   const numberForm = useJobNumberForm(job, initialField);
+  const [firstElement] = job.elements;
+  const hasAutomaticName =
+    job.name === t('jobs.defaultName') ||
+    (firstElement !== undefined && job.name === suggestJobName(job, firstElement, formatter, t));
 
   function handleDone(): void {
     const [invalidPath] = Object.keys(invalidInputs);
@@ -46,11 +53,7 @@ function JobDetailsForm({ job, initialField, onClose }: JobDetailsFormProps): Re
         <Button variant="text" label={t('common.done')} onPress={handleDone} />
       </ScreenHeader>
       <KeypadFormLayout keypadForm={numberForm}>
-        <JobTextField
-          job={job}
-          fieldName="name"
-          selectTextOnFocus={job.name === t('jobs.defaultName')}
-        />
+        <JobTextField job={job} fieldName="name" selectTextOnFocus={hasAutomaticName} />
         <JobTextField job={job} fieldName="customerName" autoCapitalize="words" />
         <JobTextField job={job} fieldName="address" autoCapitalize="words" />
         <LocationLink job={job} />
