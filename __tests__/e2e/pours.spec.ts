@@ -85,6 +85,25 @@ test('refuses a waste above the range', async ({ page }) => {
   await expect(page.getByText(/^Waste:.*30%/)).toBeVisible();
 });
 
+test.describe('Back with a waste above the range', () => {
+  test.beforeEach(async ({ page }) => {
+    await seedRanch(page, 'Results');
+    await tapButton(page, /^Edit Pour 3,/);
+    await tapButton(page, /^Waste,/);
+    await pressKeys(page, '4', '5', 'Back');
+  });
+
+  test('returns to the typed waste', async ({ page }) => {
+    await tapButton(page, 'Fix the waste');
+    await expect(page.getByText(/^Waste:.*30%/)).toBeVisible();
+  });
+
+  test('keeps the stored waste after confirmation', async ({ page }) => {
+    await tapButton(page, 'Leave it at 5%');
+    await expect(getFigure(page, 'Concrete to order')).toHaveAccessibleName(/27\.00 yd³/);
+  });
+});
+
 test('splits the short load of one pour evenly', async ({ page }) => {
   await seedRanch(page, 'Results');
   await tapButton(page, 'Split evenly: 6 + 6');

@@ -20,6 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
+import { InvalidWasteGuard } from './InvalidWasteGuard';
 import { PourContents } from './PourContents';
 import { PourDateField } from './PourDateField';
 import { PourTextField } from './PourTextField';
@@ -42,13 +43,14 @@ function PourForm({ job, pourNumber, onClose }: PourFormProps): ReactElement {
     fields: [{ path: 'waste', rule: WASTE, value: details.wastePct, isOptional: true }],
     onChange: ({ value }) => changePour({ wastePct: value }),
   });
+  const isWasteInvalid = numberForm.getVisibleError('waste') !== undefined;
 
   function changePour(changes: PourChanges): void {
     dispatch(pourChanged({ jobId: job.id, pourNumber, changes }));
   }
 
   function handleDone(): void {
-    if (numberForm.getVisibleError('waste')) numberForm.revealErrors();
+    if (isWasteInvalid) numberForm.revealErrors();
     else onClose();
   }
 
@@ -98,6 +100,11 @@ function PourForm({ job, pourNumber, onClose }: PourFormProps): ReactElement {
         </Text>
         {pour && <PourContents elements={order.elements} pourNumber={pourNumber} />}
       </KeypadFormLayout>
+      <InvalidWasteGuard
+        isInvalid={isWasteInvalid}
+        storedWastePct={details.wastePct ?? job.wastePct}
+        onEdit={() => numberForm.focusField('waste')}
+      />
     </Screen>
   );
 }

@@ -19,6 +19,12 @@ export const pours = {
   mixNote: 'Mix and strength',
   waste: 'Waste',
   inheritHint: 'Leave mix or waste empty to use the job’s.',
+  invalidWaste: {
+    title: 'Waste is not saved',
+    message: 'The waste you typed is out of range, so this pour still uses {{waste}}.',
+    leave: 'Leave it at {{waste}}',
+    edit: 'Fix the waste',
+  },
   footingOnly: 'Footing',
   wallOnly: 'Wall',
   contents: 'In this pour',
