@@ -3,6 +3,7 @@ import type { Quantity } from '../../utils/i18n/createFormatter';
 import { ListRow } from '../ui/ListRow';
 import { QuantityText } from '../ui/QuantityText';
 import { useScaledWindowWidth } from '../ui/useTextScale';
+import { preventQuantityBreaks } from './preventQuantityBreaks';
 
 export const ROW_THUMBNAIL_SIZE = 52;
 
@@ -18,7 +19,7 @@ interface TakeoffRowProps {
   children?: ReactNode;
 }
 
-/** A job or an element in a list: its thumbnail, summary and volume. */
+/** A job, an element or a pour in a list: its thumbnail, summary and volume. */
 export function TakeoffRow({
   title,
   subtitle,
@@ -32,7 +33,7 @@ export function TakeoffRow({
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={preventQuantityBreaks(subtitle)}
       accessibilityLabel={[title, subtitle, volume?.text].filter(Boolean).join(', ')}
       leading={thumbnail}
       trailing={!isCompact && volumeText}

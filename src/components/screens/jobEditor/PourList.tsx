@@ -1,17 +1,13 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../utils/api/generated/types.gen';
 import { getPourName } from '../../../utils/job/pours';
-import type { PourOrder } from '../../../utils/takeoff/takeoff';
+import type { PourOrder } from '../../../utils/takeoff/order/order';
 import { describePourDetails } from '../../shared/describePourDetails';
+import { TakeoffRow } from '../../shared/TakeoffRow';
 import { ListCard } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterContext';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { QuantityText } from '../../ui/QuantityText';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 interface PourListProps {
@@ -28,32 +24,20 @@ export function PourList({ job, pours, onOpen }: PourListProps): ReactElement {
     <>
       <SectionTitle>{t('pours.title')}</SectionTitle>
       <ListCard>
-        {pours.map(({ pourNumber, orderedYd }) => {
-          const name = getPourName(job, pourNumber, t);
-          const details =
-            describePourDetails(job, pourNumber, i18n.language) || t('pours.addDetails');
-          const volume = formatOrderedVolume(orderedYd);
-          return (
-            <ListRow
-              key={pourNumber}
-              title={name}
-              subtitle={details}
-              accessibilityLabel={[name, details, volume.text].join(', ')}
-              leading={
-                <Text variant="number" color="textMuted">
-                  {pourNumber}
-                </Text>
-              }
-              trailing={
-                <Row gap={4}>
-                  <QuantityText quantity={volume} />
-                  <Icon glyph={ChevronRight} color="textMuted" />
-                </Row>
-              }
-              onPress={() => onOpen(pourNumber)}
-            />
-          );
-        })}
+        {pours.map(({ pourNumber, orderedYd }) => (
+          <TakeoffRow
+            key={pourNumber}
+            title={getPourName(job, pourNumber, t)}
+            subtitle={describePourDetails(job, pourNumber, i18n.language) || t('pours.addDetails')}
+            thumbnail={
+              <Text variant="number" color="textMuted">
+                {pourNumber}
+              </Text>
+            }
+            volume={formatOrderedVolume(orderedYd)}
+            onPress={() => onOpen(pourNumber)}
+          />
+        ))}
       </ListCard>
     </>
   );
