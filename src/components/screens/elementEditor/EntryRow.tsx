@@ -41,7 +41,7 @@ export function EntryRow({ index, name, fields, actions, children }: EntryRowPro
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <FieldGroup fields={fields}>
-      <Row gap={6} align="stretch" style={{ marginRight: -12 }}>
+      <Row gap={4} align="stretch" style={{ marginRight: -12 }}>
         <IndexBadge index={index} isActive={fields.some(({ path }) => path === focusedPath)} />
         {children}
         <MenuButton name={name} onOpenChange={setIsMenuOpen} />

@@ -41,7 +41,7 @@ export function LegRow({
     path: `${path}.angle`,
     label: t('elementEditor.turn'),
     name: t('elementEditor.turnAngle', { name }),
-    flex: 3,
+    flex: 3.5,
   };
 
   return (

@@ -81,7 +81,8 @@ export function PolygonFields({
 
   const addButton = (
     <Button
-      label={t(pointEntry === 'sides' ? 'slabEditor.addSide' : 'slabEditor.addCorner')}
+      label={t(pointEntry === 'sides' ? 'slabEditor.addSideShort' : 'slabEditor.addCorner')}
+      accessibilityLabel={t(pointEntry === 'sides' ? 'slabEditor.addSide' : 'slabEditor.addCorner')}
       icon={Plus}
       isDisabled={!canAdd}
       onPress={() => addPoint(pointCount)}

@@ -20,6 +20,9 @@ const FIELD_ROWS = {
   polygon: [['thickness']],
 } as const;
 
+/** Fits the longest label of a three-field row at 320 pt with 130% text. */
+const THICKNESS_FLEX = 1.2;
+
 export function SizeSection(props: ListSectionProps): ReactElement {
   const { form, onChange } = props;
   const { t } = useTranslation();
@@ -47,7 +50,11 @@ export function SizeSection(props: ListSectionProps): ReactElement {
       {FIELD_ROWS[shape].map((names) => (
         <NumberFieldRow
           key={names[0]}
-          fields={names.map((name) => ({ path: `size.${name}`, label: t(`slabEditor.${name}`) }))}
+          fields={names.map((name) => ({
+            path: `size.${name}`,
+            label: t(`slabEditor.${name}`),
+            flex: name === 'thickness' ? THICKNESS_FLEX : 1,
+          }))}
         />
       ))}
     </>

@@ -17,6 +17,7 @@ export const slabEditor = {
   side: 'Side {{number}}',
   corner: 'Corner {{number}}',
   addSide: 'Add side',
+  addSideShort: 'Side',
   addCorner: 'Add corner',
   axes: { x: 'Across', y: 'Up' },
   cornerAxes: { x: '{{name}} across', y: '{{name}} up' },
