@@ -23,9 +23,11 @@ export function suggestJobName(
     }
     case 'foundation': {
       const [elementOrder] = calculateOrder({ ...job, elements: [element] }).elements;
-      const footing = elementOrder?.volumeParts.find((part) => part.kind === 'footing');
+      const [perimeterFt = 0] = (elementOrder?.volumeParts ?? []).flatMap((part) =>
+        part.kind === 'footing' ? part.lengthFt : [],
+      );
       return t('jobs.suggestedNames.foundation', {
-        length: formatCompactLength(footing?.lengthFt ?? 0),
+        length: formatCompactLength(perimeterFt),
       });
     }
     case 'steps':
