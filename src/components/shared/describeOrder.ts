@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../utils/i18n/createFormatter';
+import { formatWithWaste } from '../../utils/takeoff/formatWithWaste';
 import { QUARTERS_PER_YARD } from '../../utils/takeoff/order/loads';
 import type { PourOrder } from '../../utils/takeoff/order/order';
 
@@ -9,7 +10,7 @@ export function describeOrder(pour: PourOrder, formatter: Formatter, t: TFunctio
   return t(isMetric ? 'results.order.workingMetric' : 'results.order.working', {
     exact: formatter.formatVolume(pour.exactYd).value,
     waste: formatter.formatPercent(pour.wastePct),
-    withWaste: formatter.formatVolume(pour.withWasteYd).value,
+    withWaste: formatWithWaste(pour, formatter).value,
     step: formatter.formatVolume(1 / QUARTERS_PER_YARD).text,
   });
 }

@@ -3,6 +3,7 @@ import { getPourName } from '../../job/pours';
 import { convertNmToInches } from '../../units/nanometers';
 import { sumBy } from '../arithmetic';
 import { groupBy } from '../groupBy';
+import { formatWithWaste } from '../formatWithWaste';
 import { QUARTERS_PER_YARD } from '../order/loads';
 import { BAGS_PER_YARD, HALF_INCH_NM } from '../order/pourOrder';
 import type { ConcreteQuantity, ElementOrder, Order, PourOrder, VolumePart } from '../order/order';
@@ -34,7 +35,7 @@ function describeRounding(
   return {
     label: t('working.concrete.rounding'),
     formula: t('working.concrete.roundingFormula', {
-      withWaste: formatter.formatVolume(quantity.withWasteYd).text,
+      withWaste: formatWithWaste(quantity, formatter).text,
       step: formatter.formatVolume(1 / QUARTERS_PER_YARD).text,
     }),
     amount: quantity.orderedYd - quantity.withWasteYd,
