@@ -7,7 +7,7 @@ import { selectJob } from '../../../state/jobs/jobSelectors';
 import { elementCommitted, jobChanged } from '../../../state/jobs/jobsSlice';
 import type { Job, JobElement } from '../../../utils/api/generated/types.gen';
 import type { ElementDraft } from '../../../utils/job/forms/elementDraft';
-import { suggestJobName } from '../../../utils/job/suggestJobName';
+import { suggestJobName } from '../../../utils/takeoff/suggestJobName';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useLastDefined } from '../../shared/useLastDefined';
 import { useFormatter } from '../../ui/FormatterContext';

@@ -4,7 +4,7 @@ import { selectInvalidJobInputs } from '../../../state/editor/editorSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsJobEditable, selectJob } from '../../../state/jobs/jobSelectors';
 import type { Job } from '../../../utils/api/generated/types.gen';
-import { suggestJobName } from '../../../utils/job/suggestJobName';
+import { suggestJobName } from '../../../utils/takeoff/suggestJobName';
 import type { JobDetailsField, RootScreenProps } from '../../navigation/routes';
 import { KeypadFormLayout } from '../../shared/form/KeypadFormLayout';
 import { NumberFieldRow } from '../../shared/form/NumberFieldRow';

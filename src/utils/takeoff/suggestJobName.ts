@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import type { Job, JobElement } from '../api/generated/types.gen';
 import { getContourBounds } from '../geometry/bounds';
 import type { Formatter } from '../i18n/createFormatter';
-import { sumBy } from '../takeoff/arithmetic';
-import { calculateOrder } from '../takeoff/calculateOrder';
+import { sumBy } from './arithmetic';
+import { calculateOrder } from './calculateOrder';
 
 /** Returns a job name from the type and size of `element`, such as 30' × 20' slab. */
 export function suggestJobName(
