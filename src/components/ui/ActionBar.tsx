@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,14 +13,17 @@ export interface BarAction {
 
 const Bar = styled.View`
   flex-direction: row;
+  gap: 6px;
+  padding: 0 6px;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-/** Equal-width actions at the bottom edge of a screen, each an icon over its label. */
+/** Actions at the bottom edge of a screen, each an icon over its label. */
 export function ActionBar({ actions }: { actions: readonly BarAction[] }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const { fonts } = useTheme();
   return (
     <Bar style={{ paddingBottom: Math.max(bottom - 8, 4) }}>
       {actions.map(({ label, icon, onPress }) => (
@@ -28,10 +31,17 @@ export function ActionBar({ actions }: { actions: readonly BarAction[] }): React
           key={label}
           label={label}
           onPress={onPress}
-          style={{ flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 2 }}
+          style={{
+            flexGrow: 1,
+            flexShrink: 1,
+            alignItems: 'center',
+            gap: 2,
+            paddingTop: 9,
+            paddingBottom: 2,
+          }}
         >
           <Icon glyph={icon} size={24} />
-          <Text variant="captionStrong" align="center">
+          <Text variant="captionStrong" align="center" style={{ fontFamily: fonts.numberSemiBold }}>
             {label}
           </Text>
         </Touchable>

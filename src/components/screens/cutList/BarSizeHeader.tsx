@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { STICK_LENGTH_FT, sumOffcutsFt } from '../../../utils/takeoff/rebar/cutList';
 import type { RebarTakeoff } from '../../../utils/takeoff/rebar/rebar';
+import { preventQuantityBreaks } from '../../shared/preventQuantityBreaks';
 import { useFormatter } from '../../ui/FormatterContext';
 import { QuantityText } from '../../ui/QuantityText';
 import { Column, Row } from '../../ui/Stack';
@@ -29,7 +30,7 @@ export function BarSizeHeader({ rebar }: { rebar: RebarTakeoff }): ReactElement 
         <Text variant="caption" color="canvasMuted">
           {t('cutList.summary', {
             stickLength: formatCompactLength(STICK_LENGTH_FT),
-            offcut: formatCompactLength(sumOffcutsFt(cuttingPatterns)),
+            offcut: preventQuantityBreaks(formatCompactLength(sumOffcutsFt(cuttingPatterns))),
           })}
         </Text>
       </Column>

@@ -27,7 +27,7 @@ export function BudgetIllustration(): ReactElement {
         <Text variant="bodyStrong" color="canvasLine" allowFontScaling={false}>
           {t('paywall.sampleBudget.total.label')}
         </Text>
-        <Text variant="heading" color="rebar" allowFontScaling={false}>
+        <Text variant="number" color="rebar" allowFontScaling={false}>
           {t('paywall.sampleBudget.total.cost')}
         </Text>
       </TitleStrip>
