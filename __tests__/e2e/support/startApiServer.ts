@@ -9,17 +9,11 @@ import {
   getMaintenanceUrl,
   replaceDatabaseName,
 } from '../../../server/dev/databaseUrl';
-import { withClient } from '../../../server/src/database/withClient';
+import { dropDatabase } from '../../../server/dev/dropDatabase';
 
 const DATABASE_URL = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 100;
-
-async function dropDatabase(databaseName: string) {
-  await withClient(getMaintenanceUrl(DATABASE_URL), (client) =>
-    client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`),
-  );
-}
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -64,7 +58,7 @@ export async function startApiServer() {
     stop: async () => {
       serverProcess.kill();
       await exit;
-      await dropDatabase(databaseName);
+      await dropDatabase(getMaintenanceUrl(DATABASE_URL), databaseName);
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   getMaintenanceUrl,
   replaceDatabaseName,
 } from '../../dev/databaseUrl.js';
+import { dropDatabase as dropServerDatabase } from '../../dev/dropDatabase.js';
 import { withClient } from '../../src/database/withClient.js';
 
 /** Tests take the host and role from DATABASE_URL, and never open the database that it names. */
@@ -28,7 +29,5 @@ export async function cloneDatabase(templateName: string, databaseName: string):
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await withClient(MAINTENANCE_URL, (client) =>
-    client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)} WITH (FORCE)`),
-  );
+  await dropServerDatabase(MAINTENANCE_URL, databaseName);
 }
