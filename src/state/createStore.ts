@@ -61,7 +61,7 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
     services,
     api,
     billing: services.createBilling(api),
-    flushWrites: writeQueue.flush,
+    flushWrites: writeQueue.flushWrites,
     requestSyncCycle: createSerialRunner(() => store.dispatch(runSyncCycle())),
   };
 
@@ -99,7 +99,7 @@ export function createStore(services: Services, storedSlices: StoredSlices): App
         writeQueue.enqueue(key, value);
       }
       const { type } = action as UnknownAction;
-      if (type === writeRetryRequested.type) void writeQueue.flush();
+      if (type === writeRetryRequested.type) void writeQueue.flushWrites();
       else if (type !== FLUSH && type !== PERSIST) void persistor.flush();
       return result;
     };

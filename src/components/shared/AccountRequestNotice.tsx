@@ -5,7 +5,7 @@ import type { AccountRequest } from './useAccountRequest';
 
 /** Reports a cancelled or failed request, with Retry where a second attempt can succeed. */
 export function AccountRequestNotice<Name extends string>({
-  request: { outcome, send },
+  request: { outcome, sendRequest },
 }: {
   request: AccountRequest<Name>;
 }): ReactElement | null {
@@ -16,7 +16,7 @@ export function AccountRequestNotice<Name extends string>({
   if (result.status === 'cancelled') return <Banner message={t('signIn.cancelled')} />;
   if (result.status !== 'failed') return null;
 
-  const retryAction = { label: t('common.retry'), onPress: () => send(name) };
+  const retryAction = { label: t('common.retry'), onPress: () => sendRequest(name) };
   return (
     <Banner
       tone="error"

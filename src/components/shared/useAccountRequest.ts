@@ -9,7 +9,7 @@ export interface AccountRequest<Name extends string> {
   /** The most recent request, once it has settled. */
   outcome: { name: Name; result: SessionResult } | null;
   /** Ignored while a request is in flight. */
-  send: (name: Name) => void;
+  sendRequest: (name: Name) => void;
 }
 
 /** Tracks a screen's account requests, of which one runs at a time. */
@@ -19,7 +19,7 @@ export function useAccountRequest<Name extends string>(
   const [latest, setLatest] = useState<{ name: Name; result: SessionResult | null } | null>(null);
   const pendingName = latest && !latest.result ? latest.name : null;
 
-  async function send(name: Name): Promise<void> {
+  async function sendRequest(name: Name): Promise<void> {
     if (pendingName) return;
     setLatest({ name, result: null });
     setLatest({ name, result: await requests[name]() });
@@ -28,6 +28,6 @@ export function useAccountRequest<Name extends string>(
   return {
     pendingName,
     outcome: latest?.result ? { name: latest.name, result: latest.result } : null,
-    send,
+    sendRequest,
   };
 }

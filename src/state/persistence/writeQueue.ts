@@ -13,7 +13,7 @@ export interface WriteQueue {
   /** Replaces the pending value of `key` and starts writing. A null `value` removes the key. */
   enqueue(key: string, value: string | null): void;
   /** Writes all pending values. Resolves to false after a failed write. */
-  flush(): Promise<boolean>;
+  flushWrites(): Promise<boolean>;
 }
 
 interface Write {
@@ -77,7 +77,7 @@ export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOpti
     return true;
   }
 
-  function flush(): Promise<boolean> {
+  function flushWrites(): Promise<boolean> {
     activeFlush ??= writePendingValues();
     return activeFlush;
   }
@@ -85,8 +85,8 @@ export function createWriteQueue({ storage, onFailure, onEmpty }: WriteQueueOpti
   return {
     enqueue(key, value) {
       pendingWrites.set(key, { key, value, stage: getStage(key, value) });
-      void flush();
+      void flushWrites();
     },
-    flush,
+    flushWrites,
   };
 }

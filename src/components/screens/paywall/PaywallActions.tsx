@@ -22,7 +22,7 @@ function Terms({ children }: { children: string }): ReactElement {
 
 export function PaywallActions({
   status,
-  request: { pendingName, send },
+  request: { pendingName, sendRequest },
   onClose,
 }: PaywallActionsProps): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function PaywallActions({
           <GoogleButton
             labelKey="signIn.continueWithGoogle"
             isBusy={pendingName === 'trial'}
-            onPress={() => send('trial')}
+            onPress={() => sendRequest('trial')}
           />
           <Terms>{t('paywall.trialTerms')}</Terms>
         </>
@@ -49,7 +49,7 @@ export function PaywallActions({
             variant="primary"
             label={t(pendingName === 'trial' ? 'paywall.startingTrial' : 'paywall.startTrial')}
             isBusy={pendingName === 'trial'}
-            onPress={() => send('trial')}
+            onPress={() => sendRequest('trial')}
           />
           <Terms>{t('paywall.trialTerms')}</Terms>
         </>
@@ -63,14 +63,14 @@ export function PaywallActions({
             variant="primary"
             label={t(pendingName === 'purchase' ? 'paywall.subscribing' : 'paywall.subscribe')}
             isBusy={pendingName === 'purchase'}
-            onPress={() => send('purchase')}
+            onPress={() => sendRequest('purchase')}
           />
           <Terms>{t('paywall.priceTerms')}</Terms>
           <Button
             variant="text"
             label={t('paywall.restore')}
             isBusy={pendingName === 'restore'}
-            onPress={() => send('restore')}
+            onPress={() => sendRequest('restore')}
           />
         </>
       );

@@ -53,7 +53,7 @@ export function AccountCard({ email, onDeleted }: AccountCardProps): ReactElemen
           title={t('settings.account.restore')}
           leading={<Icon glyph={RotateCcw} />}
           isBusy={Boolean(request.pendingName)}
-          onPress={() => request.send('restore')}
+          onPress={() => request.sendRequest('restore')}
         />
         <ListRow
           title={t('settings.signOut.action')}

@@ -72,7 +72,7 @@ export function DeleteAccountSheet({
         label={t(isBusy ? 'settings.deletion.working' : 'settings.deletion.confirm')}
         isBusy={isBusy}
         isDisabled={!isOnline}
-        onPress={() => request.send('deletion')}
+        onPress={() => request.sendRequest('deletion')}
       />
       <Button label={t('settings.deletion.cancel')} isDisabled={isBusy} onPress={onClose} />
     </Sheet>

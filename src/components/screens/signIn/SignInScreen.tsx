@@ -39,7 +39,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
           <GoogleButton
             labelKey="signIn.signInWithGoogle"
             isBusy={request.pendingName !== null}
-            onPress={() => request.send('signIn')}
+            onPress={() => request.sendRequest('signIn')}
           />
           <Button variant="text" label={t('signIn.skip')} onPress={navigation.goBack} />
         </>
